@@ -1,0 +1,47 @@
+import type { MediaFilter, MediaItem } from './media.types';
+
+export type Choice = 'keep' | 'aside';
+
+/** Stored under its asset id. */
+export interface Decision {
+  choice: Choice;
+  /** The month at the time of the decision. Screens group by the live `MediaItem.monthKey`. */
+  monthKey: string;
+  decidedAt: number;
+  /** A decision applies only to an item with the same `AssetMetadata.fingerprint`. */
+  fingerprint: string | null;
+}
+
+/** A requested choice for one item; null makes the item undecided. */
+export interface ChoiceAssignment {
+  item: MediaItem;
+  choice: Choice | null;
+}
+
+export type SmartCollectionKind = 'largest' | 'screenshots' | 'onThisDay' | 'random' | 'blurry';
+
+/** Identifies a list of items to sort. It is serializable, so it can be a route parameter. */
+export type Collection = { kind: 'month'; monthKey: string; filter: MediaFilter } | { kind: SmartCollectionKind };
+
+export interface UndoEntry {
+  assetId: string;
+  fingerprint: string | null;
+  previousChoice: Choice | null;
+  newChoice: Choice | null;
+}
+
+/** One swipe or one bulk action. */
+export interface UndoStep {
+  entries: UndoEntry[];
+  /** Where the Sorter shows the items when the step is undone. */
+  collection: Collection;
+}
+
+export interface ChoiceCounts {
+  keepCount: number;
+  asideCount: number;
+}
+
+export interface SortingProgress extends ChoiceCounts {
+  totalCount: number;
+}
