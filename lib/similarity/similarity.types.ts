@@ -1,0 +1,35 @@
+import type { Choice } from '@/types/decision.types';
+import type { AssetMetadata } from '@/types/media.types';
+
+/** `IMAGE_FEATURES_BYTE_COUNT` bytes that describe one photo. It may be a subarray at any byte offset. */
+export type ImageFeatures = Uint8Array;
+
+/** The metadata that grouping and the best-shot suggestion read. */
+export type SimilarityItem = Pick<
+  AssetMetadata,
+  'id' | 'creationTime' | 'width' | 'height' | 'isFavorite' | 'isScreenCapture'
+>;
+
+export interface AnalyzedPhoto<Item extends SimilarityItem = SimilarityItem> {
+  item: Item;
+  features: ImageFeatures;
+}
+
+/** Immutable: a group that gains a member is replaced by a new object. */
+export interface SimilarGroup<Item extends SimilarityItem = SimilarityItem> {
+  /** The item id of the first member. */
+  id: string;
+  /** `copies` if every member is the same picture, otherwise `retakes`. */
+  kind: 'retakes' | 'copies';
+  /** Two or more photos, in the order in which they were added. */
+  members: readonly AnalyzedPhoto<Item>[];
+}
+
+export type BestShotReason = 'favorite' | 'sharpest' | 'highestResolution';
+
+export interface BestShotSuggestion<Item extends SimilarityItem = SimilarityItem> {
+  bestShot: Item;
+  reason: BestShotReason;
+  /** The suggested choice for every member, by item id. */
+  marks: Map<string, Choice>;
+}
