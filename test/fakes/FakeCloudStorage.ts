@@ -10,6 +10,10 @@ export class FakeCloudStorage {
 
   constructor(private readonly network: FakeNetworkService) {}
 
+  get isReachable(): boolean {
+    return this.network.isConnected;
+  }
+
   hasLocalOriginal(asset: FakeAsset): boolean {
     return !asset.isInCloud || this.downloadedAssetIds.has(asset.id);
   }
@@ -18,7 +22,7 @@ export class FakeCloudStorage {
   async downloadOriginal(asset: FakeAsset): Promise<void> {
     if (this.hasLocalOriginal(asset)) return;
     await this.downloads.interceptCall(asset.id);
-    if (!this.network.isConnected) throw new Error(`Asset ${asset.id} cannot be downloaded while offline`);
+    if (!this.isReachable) throw new Error(`Asset ${asset.id} cannot be downloaded while offline`);
     this.downloadedAssetIds.add(asset.id);
   }
 }

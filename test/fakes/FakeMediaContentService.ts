@@ -32,8 +32,8 @@ export class FakeMediaContentService implements MediaContentService {
   private clipCount = 0;
 
   constructor(
-    private readonly library: FakePhotoLibrary,
-    private readonly cloud: FakeCloudStorage,
+    protected readonly library: FakePhotoLibrary,
+    protected readonly cloud: FakeCloudStorage,
   ) {}
 
   /** Tells a mocked player whether to report an error for a clip's `uri`. */

@@ -29,6 +29,8 @@ export class FakePhotoLibrary {
   readonly changes = new FakeEventEmitter<LibraryChange>();
   /** When false, changes emit no event, as while the app is suspended. */
   emitsChanges = true;
+  /** Runs after every mutating method, whether or not the platform emits an event for it. */
+  onMutation: (() => void) | null = null;
 
   constructor(platform: DevicePlatform) {
     this.platform = platform;
@@ -37,12 +39,13 @@ export class FakePhotoLibrary {
   /** Changes access as the system settings do, without an event. */
   setAccess(state: AccessState, canAskAgain = state === 'notDetermined'): void {
     this.access = { state, canAskAgain };
+    this.reportMutation(null);
   }
 
   /** Android emits no event for a changed selection. */
   setSelection(assetIds: string[]): void {
     this.selectedAssetIds = new Set(assetIds);
-    if (this.platform === 'ios') this.emitChange({ kind: 'structural' });
+    this.reportMutation(this.platform === 'ios' ? { kind: 'structural' } : null);
   }
 
   findAccessibleAsset(assetId: string): FakeAsset | undefined {
@@ -77,7 +80,7 @@ export class FakePhotoLibrary {
     for (const asset of newAssets) this.assets.set(asset.id, asset);
     const sortedAssets = [...this.assets.values()].sort((left, right) => getSortTime(right) - getSortTime(left));
     this.assets = new Map(sortedAssets.map((asset) => [asset.id, asset]));
-    this.emitChange({ kind: 'structural' });
+    this.reportMutation({ kind: 'structural' });
   }
 
   /** Android emits no event for an edit or a favorite. */
@@ -85,7 +88,7 @@ export class FakePhotoLibrary {
     const asset = this.assets.get(assetId);
     if (!asset) throw new Error(`Asset ${assetId} is not in the library`);
     this.assets.set(assetId, { ...asset, ...changedFields });
-    if (this.platform === 'ios') this.emitChange({ kind: 'update', assetIds: [assetId] });
+    this.reportMutation(this.platform === 'ios' ? { kind: 'update', assetIds: [assetId] } : null);
   }
 
   moveToTrash(assetIds: string[]): void {
@@ -95,7 +98,7 @@ export class FakePhotoLibrary {
       if (asset) this.trash.set(assetId, { asset, expiresAt });
       this.assets.delete(assetId);
     }
-    this.emitChange({ kind: 'structural' });
+    this.reportMutation({ kind: 'structural' });
   }
 
   restoreFromTrash(assetIds: string[]): void {
@@ -110,7 +113,7 @@ export class FakePhotoLibrary {
       this.assets.delete(assetId);
       this.trash.delete(assetId);
     }
-    this.emitChange({ kind: 'structural' });
+    this.reportMutation({ kind: 'structural' });
   }
 
   private isAccessible(assetId: string): boolean {
@@ -118,7 +121,8 @@ export class FakePhotoLibrary {
     return state === 'full' || (state === 'limited' && this.selectedAssetIds.has(assetId));
   }
 
-  private emitChange(change: LibraryChange): void {
-    if (this.emitsChanges) this.changes.emitEvent(change);
+  private reportMutation(change: LibraryChange | null): void {
+    this.onMutation?.();
+    if (change && this.emitsChanges) this.changes.emitEvent(change);
   }
 }
