@@ -23,3 +23,10 @@ export const PRUNE_GRACE_PERIOD_MS = 30 * DAY_MS;
 
 export const WRITE_RETRY_DELAY_MS = 5 * SECOND_MS;
 export const SHARE_FILE_MAX_AGE_MS = 10 * MINUTE_MS;
+
+export const SIZE_BATCH_SIZE = 1000;
+/** Screens recompute their totals on each size update, so updates during a long read are this far apart. */
+export const SIZE_UPDATE_INTERVAL_MS = 2 * SECOND_MS;
+/** The smallest size that the Largest collection includes. */
+export const LARGE_ITEM_MIN_BYTE_COUNT = 10_000_000;
+export const RANDOM_COLLECTION_SIZE = 30;

@@ -10,22 +10,26 @@ export interface Decision {
   decidedAt: number;
   /** A decision applies only to an item with the same `AssetMetadata.fingerprint`. */
   fingerprint: string | null;
+  /** When a launch first found the asset missing and deferred pruning; null while it is listed. */
+  missingSince: number | null;
 }
 
-/** A requested choice for one item; null makes the item undecided. */
-export interface ChoiceAssignment {
+/** An item with a current or requested choice; null means undecided. */
+export interface ItemChoice {
   item: MediaItem;
   choice: Choice | null;
 }
 
-export type SmartCollectionKind = 'largest' | 'screenshots' | 'onThisDay' | 'random' | 'blurry';
+export type ChoiceLookup = (item: MediaItem) => Choice | null;
 
 /** Identifies a list of items to sort. It is serializable, so it can be a route parameter. */
-export type Collection = { kind: 'month'; monthKey: string; filter: MediaFilter } | { kind: SmartCollectionKind };
+export type Collection =
+  | { kind: 'month'; monthKey: string; filter: MediaFilter }
+  | { kind: 'random'; assetIds: string[] }
+  | { kind: 'largest' | 'screenshots' | 'onThisDay' | 'blurry' };
 
 export interface UndoEntry {
-  assetId: string;
-  fingerprint: string | null;
+  item: MediaItem;
   previousChoice: Choice | null;
   newChoice: Choice | null;
 }

@@ -17,3 +17,7 @@ export function groupByKey<Item, Key>(items: Iterable<Item>, getKey: (item: Item
   }
   return groups;
 }
+
+export function areArraysIdentical<Item>(left: readonly Item[], right: readonly Item[]): boolean {
+  return left.length === right.length && left.every((item, index) => item === right[index]);
+}
