@@ -1,0 +1,39 @@
+import type { Choice, ChoiceCounts, ChoiceLookup } from '@/types/decision.types';
+import type { MediaFilter, MediaItem, MediaType } from '@/types/media.types';
+
+/** The choice counts of the listed items, updated in constant time for each decision. */
+export class DecisionTally {
+  readonly asideItems = new Set<MediaItem>();
+  private readonly countsByMonthKey = new Map<string, Record<MediaType, Record<Choice, number>>>();
+
+  constructor(items: MediaItem[], getChoice: ChoiceLookup) {
+    for (const item of items) {
+      const choice = getChoice(item);
+      if (choice) this.applyChange(item, null, choice);
+    }
+  }
+
+  applyChange(item: MediaItem, previousChoice: Choice | null, newChoice: Choice | null): void {
+    const counts = this.getCountsByType(item.monthKey)[item.mediaType];
+    if (previousChoice) counts[previousChoice]--;
+    if (newChoice) counts[newChoice]++;
+    if (previousChoice === 'aside') this.asideItems.delete(item);
+    if (newChoice === 'aside') this.asideItems.add(item);
+  }
+
+  getMonthCounts(monthKey: string, filter: MediaFilter): ChoiceCounts {
+    const counts = this.getCountsByType(monthKey);
+    const getCount = (choice: Choice) =>
+      filter === 'all' ? counts.photo[choice] + counts.video[choice] : counts[filter][choice];
+    return { keepCount: getCount('keep'), asideCount: getCount('aside') };
+  }
+
+  private getCountsByType(monthKey: string) {
+    let counts = this.countsByMonthKey.get(monthKey);
+    if (!counts) {
+      counts = { photo: { keep: 0, aside: 0 }, video: { keep: 0, aside: 0 } };
+      this.countsByMonthKey.set(monthKey, counts);
+    }
+    return counts;
+  }
+}
