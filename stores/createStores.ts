@@ -1,0 +1,52 @@
+import { DECISION_FORMAT } from '@/lib/persistence/decisionFormat';
+import { DELETION_RECORD_FORMAT } from '@/lib/persistence/deletionRecordFormat';
+import { PersistentStorage } from '@/lib/persistence/PersistentStorage';
+import { ShardedMap } from '@/lib/persistence/ShardedMap';
+import type { Services } from '@/types/services.types';
+import { createAccessStore } from './accessStore';
+import { createDecisionStore } from './decisionStore';
+import { createDeletionStore } from './deletionStore';
+import { createDeviceStore } from './deviceStore';
+import { createLibraryStore } from './libraryStore';
+import { createPersistenceStore } from './persistenceStore';
+import { createPreferencesStore } from './preferencesStore';
+import { createSizeStore } from './sizeStore';
+import { createToastStore } from './toastStore';
+import { createTrashStore } from './trashStore';
+
+export type Stores = ReturnType<typeof createStores>;
+
+/** Builds the stores of one launch. `startStores` loads them. */
+export function createStores(services: Services) {
+  const persistenceStore = createPersistenceStore();
+  const storage = new PersistentStorage(services.keyValue, (hasWriteFailed) =>
+    persistenceStore.setState({ hasWriteFailed }),
+  );
+  const reportCorruptData = () => persistenceStore.setState({ hasCorruptData: true });
+  const decisionMap = new ShardedMap(storage, DECISION_FORMAT, reportCorruptData);
+  const recordMap = new ShardedMap(storage, DELETION_RECORD_FORMAT, reportCorruptData);
+
+  const deviceStore = createDeviceStore(services);
+  const preferencesStore = createPreferencesStore(storage);
+  const accessStore = createAccessStore(services.access);
+  const libraryStore = createLibraryStore(services.mediaLibrary, accessStore);
+  const decisionStore = createDecisionStore(decisionMap, libraryStore);
+  const sizeStore = createSizeStore(services, libraryStore);
+  const deletionStore = createDeletionStore({ services, storage, recordMap, libraryStore, decisionStore, sizeStore });
+  const trashStore = createTrashStore({ services, deletionStore, deviceStore, libraryStore });
+  const toastStore = createToastStore();
+
+  return {
+    storage,
+    persistenceStore,
+    deviceStore,
+    preferencesStore,
+    accessStore,
+    libraryStore,
+    decisionStore,
+    sizeStore,
+    deletionStore,
+    trashStore,
+    toastStore,
+  };
+}
