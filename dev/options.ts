@@ -15,14 +15,20 @@ const SCENARIO_NAMES = [
   'large',
 ] as const;
 
-const optionsSchema = v.object({
+const parametersSchema = v.object({
   scenario: v.optional(v.picklist(SCENARIO_NAMES), 'default'),
   count: v.optional(v.pipe(v.string(), v.digits(), v.transform(Number))),
-  platform: v.optional(v.picklist(['ios', 'android']), 'ios'),
+  // Expo's dev server answers a URL that has a `platform` parameter with a manifest instead of the page.
+  os: v.optional(v.picklist(['ios', 'android']), 'ios'),
   locale: v.optional(v.string(), 'en-US'),
   access: v.optional(v.picklist(['full', 'restricted'])),
   reset: v.optional(v.string()),
 });
+
+const optionsSchema = v.pipe(
+  parametersSchema,
+  v.transform(({ os, ...parameters }) => ({ ...parameters, platform: os })),
+);
 
 export type DevOptions = v.InferOutput<typeof optionsSchema>;
 export type ScenarioName = DevOptions['scenario'];

@@ -17,7 +17,8 @@ type AssetFields = Partial<SampleAsset> & Pick<SampleAsset, 'variant' | 'creatio
 
 /** Photos and videos in each month, from the current one back to the same month two years ago. */
 const MONTHLY_COUNTS = [9, 26, 17, 21, 12, 28, 19, 14, 11, 16, 8, 10, 13, 18, 7, 12, 9, 20, 15, 8, 11, 6, 9, 7, 8];
-const VIDEO_PROBABILITY = 0.35;
+/** Applies to the scenes that have a clip. */
+const VIDEO_PROBABILITY = 0.3;
 const DOG_RETAKES = ['dogs-retake-1.jpg', 'dogs-retake-2.jpg', 'dogs-retake-3.jpg'];
 const BRUSH_RETAKES = ['paint-brushes-retake-1.jpg', 'paint-brushes-retake-2.jpg', 'paint-brushes-retake-3.jpg'];
 

@@ -35,12 +35,12 @@ const CROPS = [
 /** Consecutive values of `variantIndex` give different combinations of crop and mirroring. */
 export function createImageVariant(fileName: string, variantIndex: number): ImageVariant {
   const random = new SeededRandom(`${variantIndex}/${fileName}`);
-  const hue = random.pickItem([15, 35, 50, 190, 215, 330]);
+  const hue = random.pickItem([25, 35, 50, 195, 215]);
   return {
     fileName,
     ...CROPS[Math.floor(variantIndex / 2) % CROPS.length],
     isMirrored: variantIndex % 2 === 1,
-    tintColor: `hsl(${hue} ${random.getInteger(10, 40)}% ${random.getInteger(46, 64)}%)`,
+    tintColor: `hsl(${hue} ${random.getInteger(4, 18)}% ${random.getInteger(48, 60)}%)`,
   };
 }
 

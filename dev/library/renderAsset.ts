@@ -3,7 +3,7 @@ import type { PixelBuffers, PixelBufferSizes } from '@/types/media.types';
 import { getImageVariant } from './imageVariants';
 import { getSampleImage } from './sampleMedia';
 
-const JPEG_QUALITY = 0.88;
+const JPEG_QUALITY = 0.85;
 
 /** Draws the whole picture of `asset`, stretched to `width` × `height`. */
 function drawAsset(asset: FakeAsset, width: number, height: number): CanvasRenderingContext2D {
@@ -22,7 +22,7 @@ function drawAsset(asset: FakeAsset, width: number, height: number): CanvasRende
   if (isMirrored) context.setTransform(-1, 0, 0, 1, width, 0);
   context.drawImage(image, cropLeft, cropTop, cropWidth, cropHeight, 0, 0, width, height);
   if (tintColor) {
-    context.globalCompositeOperation = 'soft-light';
+    context.globalCompositeOperation = 'overlay';
     context.fillStyle = tintColor;
     context.fillRect(0, 0, width, height);
   }
@@ -34,7 +34,8 @@ export function renderImageUri(asset: FakeAsset, maxPixelSize: number): string {
   const scale = Math.min(1, maxPixelSize / Math.max(asset.width, asset.height));
   const { canvas } = drawAsset(asset, Math.round(asset.width * scale), Math.round(asset.height * scale));
   const binary = atob(canvas.toDataURL('image/jpeg', JPEG_QUALITY).split(',')[1]);
-  const bytes = new Uint8Array(binary.length).map((_byte, index) => binary.charCodeAt(index));
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < bytes.length; index++) bytes[index] = binary.charCodeAt(index);
   return URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
 }
 

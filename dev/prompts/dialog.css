@@ -33,6 +33,7 @@
   margin: 20px 20px 16px;
   font-size: 16px;
   font-weight: 600;
+  text-wrap: balance;
 }
 
 .system-dialog p {

@@ -6,7 +6,7 @@ import type { FakeAsset } from '@/test/fakes/createFakeAsset';
 import { FakeMediaContentService } from '@/test/fakes/FakeMediaContentService';
 import type { ThumbnailSource, VideoClip } from '@/types/services.types';
 
-const FULL_IMAGE_PIXEL_SIZE = 1120;
+const FULL_IMAGE_PIXEL_SIZE = 960;
 const CLOUD_THUMBNAIL_PIXEL_SIZE = 160;
 /** An image or video element reports an error for it. */
 const UNDECODABLE_URI = 'data:application/octet-stream,0';
