@@ -1,0 +1,88 @@
+import './mocks/registerMocks';
+import { File } from 'expo-file-system';
+import { MediaSubtype } from 'expo-media-library';
+import { mediaContentService } from '@/services/mediaContentService';
+import { addPhoto, addVideo, fakeDevice, listAppFilePaths } from './mocks/fakeDevice';
+
+const LIVE_PHOTO = { mediaSubtypes: [MediaSubtype.LIVE_PHOTO] };
+
+describe('loadLocalThumbnail', () => {
+  it('requests a whole number of pixels', async () => {
+    expect(await mediaContentService.loadLocalThumbnail(addPhoto().id, 799.5)).toEqual({ width: 800 });
+  });
+
+  it('falls back to the small thumbnail of a cloud-only asset', async () => {
+    const { id } = addPhoto({ isInCloud: true, localPixelSize: 256 });
+
+    expect(await mediaContentService.loadLocalThumbnail(id, 800)).toEqual({ width: 256 });
+  });
+
+  it('returns null when no thumbnail is on the device', async () => {
+    const { id } = addPhoto({ isInCloud: true, localPixelSize: 0 });
+
+    expect(await mediaContentService.loadLocalThumbnail(id, 800)).toBeNull();
+  });
+});
+
+describe('isLocallyAvailable', () => {
+  it('is false for a cloud-only asset, without downloading it', async () => {
+    expect(await mediaContentService.isLocallyAvailable(addPhoto({ isInCloud: true }).id)).toBe(false);
+    expect(fakeDevice.downloadCount).toBe(0);
+  });
+});
+
+describe('loadVideoClip', () => {
+  it('returns the unedited file for the original version', async () => {
+    const clip = await mediaContentService.loadVideoClip(addVideo({ editedExtension: '.mov' }).id, 'original');
+
+    expect(await new File(clip.uri).bytes()).toBe('original');
+  });
+
+  it("does not delete the user's original on release", async () => {
+    const clip = await mediaContentService.loadVideoClip(addVideo().id, 'original');
+
+    clip.release();
+
+    expect(new File(clip.uri).exists).toBe(true);
+  });
+
+  it('deletes a slow-motion export on release', async () => {
+    const clip = await mediaContentService.loadVideoClip(addVideo({ isSlowMotion: true }).id, 'original');
+    expect(listAppFilePaths()).toHaveLength(1);
+
+    clip.release();
+
+    expect(listAppFilePaths()).toEqual([]);
+  });
+});
+
+describe('loadLivePhotoClip', () => {
+  it('deletes only its own temporary file on release', async () => {
+    const { id } = addPhoto(LIVE_PHOTO);
+    const releasedClip = await mediaContentService.loadLivePhotoClip(id);
+    const playingClip = await mediaContentService.loadLivePhotoClip(id);
+
+    releasedClip?.release();
+
+    expect(listAppFilePaths().map((filePath) => `file://${filePath}`)).toEqual([playingClip?.uri]);
+  });
+
+  it('logs a failed deletion instead of throwing from release', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    const clip = await mediaContentService.loadLivePhotoClip(addPhoto(LIVE_PHOTO).id);
+    jest.spyOn(File.prototype, 'delete').mockImplementation(() => {
+      throw new Error('Input/output error');
+    });
+
+    clip?.release();
+
+    expect(warn).toHaveBeenCalledTimes(1);
+  });
+
+  it('rejects for a cloud-only asset while offline', async () => {
+    const { id } = addPhoto({ ...LIVE_PHOTO, isInCloud: true });
+    fakeDevice.isOnline = false;
+
+    await expect(mediaContentService.loadLivePhotoClip(id)).rejects.toThrow('Failed to download');
+  });
+});

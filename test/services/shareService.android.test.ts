@@ -1,0 +1,48 @@
+import './mocks/registerMocks';
+import { SHARE_FILE_MAX_AGE_MS } from '@/constants/limits';
+import { createShareService } from '@/services/shareService';
+import type { MediaType } from '@/types/media.types';
+import { addPhoto, addVideo, fakeDevice, listAppFilePaths } from './mocks/fakeDevice';
+
+jest.useFakeTimers();
+
+const shareService = createShareService();
+
+async function shareAsset(id: string, mediaType: MediaType): Promise<void> {
+  const shareFile = await shareService.createShareFile({ id, mediaType });
+  await shareFile.presentShareSheet();
+}
+
+it('declares the MIME type from the media type', async () => {
+  await shareAsset(addPhoto().id, 'photo');
+  await shareAsset(addVideo().id, 'video');
+
+  expect(fakeDevice.sharedFiles.map(({ options }) => options.mimeType)).toEqual(['image/*', 'video/*']);
+});
+
+it('keeps the copy for the receiving app until it expires', async () => {
+  await shareAsset(addPhoto().id, 'photo');
+  jest.advanceTimersByTime(SHARE_FILE_MAX_AGE_MS);
+
+  await shareService.removeExpiredFiles();
+
+  expect(listAppFilePaths()).toEqual([fakeDevice.sharedFiles[0].path]);
+});
+
+it('removes the copy once it has expired', async () => {
+  await shareAsset(addPhoto().id, 'photo');
+  jest.advanceTimersByTime(SHARE_FILE_MAX_AGE_MS + 1);
+
+  await shareService.removeExpiredFiles();
+
+  expect(listAppFilePaths()).toEqual([]);
+});
+
+it('removes an expired copy before the next share', async () => {
+  await shareAsset(addPhoto().id, 'photo');
+  jest.advanceTimersByTime(SHARE_FILE_MAX_AGE_MS + 1);
+
+  await shareAsset(addPhoto().id, 'photo');
+
+  expect(listAppFilePaths()).toEqual([fakeDevice.sharedFiles[1].path]);
+});
