@@ -1,0 +1,91 @@
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.rollsift';
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1;
+const NAVY = '#1A3A52';
+const SUPPORTED_LOCALES = ['en', 'ja', 'ko', 'zh-Hans', 'zh-Hant', 'es', 'fr', 'de', 'it', 'pt-BR', 'ru', 'ar', 'hi'];
+const PHOTOS_PERMISSION_TEXT =
+  'Rollsift shows your photos and videos so you can choose which to keep. Everything happens on this device.';
+
+/** Declared by libraries or by the project template, for features that the app does not use. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.VIBRATE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+];
+/** Needed only to load the bundle from Metro and to draw the development overlays. */
+const DEVELOPMENT_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.SYSTEM_ALERT_WINDOW'];
+
+/** Apple's required-reason API categories, each with the reason code that applies. */
+const PRIVACY_REASONS = {
+  // Shows the free space to the user.
+  NSPrivacyAccessedAPICategoryDiskSpace: '85F4.1',
+  // Reads the metadata of files in the app's container.
+  NSPrivacyAccessedAPICategoryFileTimestamp: 'C617.1',
+  // React Native measures elapsed time.
+  NSPrivacyAccessedAPICategorySystemBootTime: '35F9.1',
+  // React Native and Expo read the app's own settings.
+  NSPrivacyAccessedAPICategoryUserDefaults: 'CA92.1',
+};
+
+const isDevelopment = process.env.APP_VARIANT === 'development';
+
+const config: ExpoConfig = {
+  name: 'Rollsift',
+  slug: 'rollsift',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(PRIVACY_REASONS).map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: category,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
+    // Asset ids are row numbers, so decisions restored on another phone would refer to other photos.
+    allowBackup: false,
+    blockedPermissions: isDevelopment ? UNUSED_PERMISSIONS : [...UNUSED_PERMISSIONS, ...DEVELOPMENT_PERMISSIONS],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: NAVY,
+    },
+  },
+  plugins: [
+    // Android 11 (API 30) is the first version with a system trash and a delete prompt.
+    ['expo-build-properties', { android: { minSdkVersion: 30 } }],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopment }],
+    ['expo-localization', { supportedLocales: SUPPORTED_LOCALES }],
+    [
+      'expo-media-library',
+      {
+        photosPermission: PHOTOS_PERMISSION_TEXT,
+        savePhotosPermission: false,
+        granularPermissions: ['photo', 'video'],
+        preventAutomaticLimitedAccessAlert: true,
+      },
+    ],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: NAVY }],
+    ['./plugins/withAsyncStorageSize', { maxSizeMb: 256 }],
+    ['./plugins/withReleaseBlockedPermissions', { permissions: DEVELOPMENT_PERMISSIONS }],
+  ],
+};
+
+export default config;
