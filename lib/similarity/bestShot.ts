@@ -1,22 +1,53 @@
 import type { Choice } from '@/types/decision.types';
+import { areCopies } from './copies';
 import { getSharpness } from './sharpness';
-import type { AnalyzedPhoto, BestShotSuggestion, SimilarityItem } from './similarity.types';
+import type { AnalyzedPhoto, BestShotReason, BestShotSuggestion, SimilarityItem } from './similarity.types';
 
-/** Pass the members that still exist, with current metadata. Returns null if all of them are already aside. */
+function getPixelCount({ item }: AnalyzedPhoto): number {
+  return item.width * item.height;
+}
+
+function compareSharpestFirst(left: AnalyzedPhoto, right: AnalyzedPhoto): number {
+  return getSharpness(right.features) - getSharpness(left.features);
+}
+
+function compareOldestFirst(left: AnalyzedPhoto, right: AnalyzedPhoto): number {
+  return (left.item.creationTime ?? Number.MAX_SAFE_INTEGER) - (right.item.creationTime ?? Number.MAX_SAFE_INTEGER);
+}
+
+function getReason(bestShot: SimilarityItem, areAllCandidatesCopies: boolean): BestShotReason {
+  if (bestShot.isFavorite) return 'favorite';
+  return areAllCandidatesCopies ? 'highestResolution' : 'sharpest';
+}
+
+/**
+ * Suggests the sharpest picture that is not aside, from the favorites if there are any, in its largest copy.
+ * Pass the members that still exist, with current metadata. Returns null if all of them are already aside.
+ */
 export function suggestBestShot<Item extends SimilarityItem>(
   members: readonly AnalyzedPhoto<Item>[],
   getChoice: (item: Item) => Choice | null,
 ): BestShotSuggestion<Item> | null {
-  const candidates = members.filter(({ item }) => getChoice(item) !== 'aside');
-  if (candidates.length === 0) return null;
-  const [{ item: bestShot }] = candidates.sort(
+  const isKept = (item: Item) => getChoice(item) === 'keep';
+  const remainingMembers = members.filter(({ item }) => getChoice(item) !== 'aside');
+  if (remainingMembers.length === 0) return null;
+
+  const favorites = remainingMembers.filter(({ item }) => item.isFavorite);
+  const candidates = favorites.length > 0 ? favorites : remainingMembers;
+  const [sharpest] = candidates.sort(compareSharpestFirst);
+  const copies = candidates.filter((photo) => photo === sharpest || areCopies(photo, sharpest));
+  // Age comes before sharpness, because compression artifacts can make a copy measure sharper than its original.
+  const [{ item: bestShot }] = copies.sort(
     (left, right) =>
-      Number(right.item.isFavorite) - Number(left.item.isFavorite) ||
-      getSharpness(right.features) - getSharpness(left.features),
+      getPixelCount(right) - getPixelCount(left) ||
+      Number(isKept(right.item)) - Number(isKept(left.item)) ||
+      compareOldestFirst(left, right) ||
+      compareSharpestFirst(left, right),
   );
+
   const marks = new Map<string, Choice>();
   for (const { item } of members) {
-    marks.set(item.id, getChoice(item) ?? (item === bestShot || item.isFavorite ? 'keep' : 'aside'));
+    marks.set(item.id, item === bestShot || item.isFavorite || isKept(item) ? 'keep' : 'aside');
   }
-  return { bestShot, reason: bestShot.isFavorite ? 'favorite' : 'sharpest', marks };
+  return { bestShot, reason: getReason(bestShot, copies.length > 1 && copies.length === candidates.length), marks };
 }

@@ -1,0 +1,89 @@
+import { FEATURE_FIELDS } from './featureFormat';
+import type { LumaGrid } from './lumaGrid';
+import type { ImageFeatures } from './similarity.types';
+
+/** Cells on each side of the hash: one less than the 16 × 16 grid that it is computed from. */
+const HASH_SIZE = 15;
+export const LAYOUT_ROW_COUNT = HASH_SIZE;
+const BITS_PER_CELL = 2;
+const BYTES_PER_ROW = 4;
+const ROW_BIT_COUNT = HASH_SIZE * BITS_PER_CELL;
+const HASH_BIT_COUNT = HASH_SIZE * ROW_BIT_COUNT;
+
+/** A smaller luma difference gives a 0 bit, so that rounding noise does not decide the bits of a flat area. */
+const MIN_LUMA_STEP = 0.6;
+
+interface Shift {
+  x: number;
+  y: number;
+}
+
+/** How the framing may move between retakes, in cells. Small shifts are the most likely, so they are tried first. */
+const RETAKE_SHIFTS: Shift[] = [0, -1, 1, -2, 2, -3, 3].flatMap((y) =>
+  [0, -1, 1, -2, 2, -3, 3, -4, 4].map((x) => ({ x, y })),
+);
+
+/** Two bits for each cell: whether the cell to its right is brighter, and whether the cell below it is. */
+export function computeLayoutHash({ size, values }: LumaGrid): Uint8Array {
+  const view = new DataView(new ArrayBuffer(HASH_SIZE * BYTES_PER_ROW));
+  for (let y = 0; y < HASH_SIZE; y++) {
+    let row = 0;
+    for (let x = 0; x < HASH_SIZE; x++) {
+      const index = y * size + x;
+      const threshold = values[index] + MIN_LUMA_STEP;
+      row =
+        (row << BITS_PER_CELL) | (values[index + 1] > threshold ? 2 : 0) | (values[index + size] > threshold ? 1 : 0);
+    }
+    view.setInt32(y * BYTES_PER_ROW, row);
+  }
+  return new Uint8Array(view.buffer);
+}
+
+/** Returns one 30-bit integer for each row of the hash. */
+export function readLayoutRows(features: ImageFeatures): number[] {
+  const { start, end } = FEATURE_FIELDS.layoutHash;
+  const rows: number[] = [];
+  for (let index = start; index < end; index += BYTES_PER_ROW) {
+    rows.push((features[index] << 24) | (features[index + 1] << 16) | (features[index + 2] << 8) | features[index + 3]);
+  }
+  return rows;
+}
+
+/** Population count, by summing adjacent 1-bit, 2-bit, 4-bit and 8-bit fields. */
+function countSetBits(bits: number): number {
+  const pairs = bits - ((bits >> 1) & 0x55555555);
+  const nibbles = (pairs & 0x33333333) + ((pairs >> 2) & 0x33333333);
+  return ((nibbles + (nibbles >> 4)) & 0x0f0f0f0f) % 255;
+}
+
+/** The distance is 1 minus the correlation of the overlapping bits: 0 for equal hashes, about 1 for unrelated ones. */
+function doRowsMatch(leftRows: number[], rightRows: number[], shift: Shift, maxDistance: number): boolean {
+  const { x: shiftX, y: shiftY } = shift;
+  const leftShift = shiftX > 0 ? shiftX * BITS_PER_CELL : 0;
+  const rightShift = shiftX < 0 ? -shiftX * BITS_PER_CELL : 0;
+  const overlapWidth = ROW_BIT_COUNT - leftShift - rightShift;
+  const overlapMask = (1 << overlapWidth) - 1;
+  const startY = shiftY < 0 ? -shiftY : 0;
+  const endY = shiftY > 0 ? HASH_SIZE - shiftY : HASH_SIZE;
+
+  // The square root gives chance agreement the same variance at every overlap, so a large shift has no advantage.
+  const overlapBitCount = overlapWidth * (endY - startY);
+  const maxMismatchCount = (overlapBitCount - (1 - maxDistance) * Math.sqrt(overlapBitCount * HASH_BIT_COUNT)) / 2;
+
+  let mismatchCount = 0;
+  for (let y = startY; y < endY; y++) {
+    mismatchCount += countSetBits(((leftRows[y] >> leftShift) ^ (rightRows[y + shiftY] >> rightShift)) & overlapMask);
+    if (mismatchCount > maxMismatchCount) return false;
+  }
+  return true;
+}
+
+export function doLayoutsMatch(left: ImageFeatures, right: ImageFeatures, maxDistance: number): boolean {
+  return doRowsMatch(readLayoutRows(left), readLayoutRows(right), { x: 0, y: 0 }, maxDistance);
+}
+
+export function doLayoutsMatchAtAnyShift(left: ImageFeatures, right: ImageFeatures, maxDistance: number): boolean {
+  const leftRows = readLayoutRows(left);
+  const rightRows = readLayoutRows(right);
+  return RETAKE_SHIFTS.some((shift) => doRowsMatch(leftRows, rightRows, shift, maxDistance));
+}
