@@ -46,6 +46,7 @@ export function createDecisionStore(decisionMap: ShardedMap<Decision>, librarySt
   const decisionsByAssetId = decisionMap.entries;
   const getIndex = () => libraryStore.getState().index;
   let tally = new DecisionTally([], getChoice);
+  let lastStepId = 0;
 
   function getChoice(item: MediaItem): Choice | null {
     const decision = decisionsByAssetId.get(item.id);
@@ -110,7 +111,8 @@ export function createDecisionStore(decisionMap: ShardedMap<Decision>, librarySt
       recordDecisions(choices, collection) {
         const entries = get().isLoaded ? applyChoices(choices) : [];
         if (entries.length === 0) return null;
-        const step = { entries, collection };
+        lastStepId++;
+        const step = { id: lastStepId, entries, collection };
         set({ ...getDerivedState(), undoStack: [...get().undoStack, step].slice(-MAX_UNDO_STEP_COUNT) });
         return step;
       },

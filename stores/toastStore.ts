@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LabeledAction } from '@/types/ui.types';
 
 export interface ToastContent {
   message: string;
   tone: 'success' | 'error' | 'info';
-  action?: { label: string; onPress(): void };
+  action?: LabeledAction;
 }
 
 export interface ToastStoreState {

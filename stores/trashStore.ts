@@ -1,8 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { DELETION_BATCH_SIZE } from '@/constants/limits';
 import { selectRecordedAssets } from '@/lib/deletion/deletionRecords';
 import { getItemIds } from '@/lib/library/mediaItems';
 import type { TrashedAsset } from '@/types/media.types';
-import type { PromptResult, Services } from '@/types/services.types';
+import type { Services } from '@/types/services.types';
+import { splitIntoBatches } from '@/utils/arrays';
 import { logError } from '@/utils/logger';
 import type { DeletionStore } from './deletionStore';
 import type { DeviceStore } from './deviceStore';
@@ -11,11 +13,10 @@ import type { LibraryStore } from './libraryStore';
 export type TrashAction = 'restore' | 'deletePermanently';
 
 export interface TrashActionResult {
-  promptResult: PromptResult;
   /** The assets that the action is verified to have restored or deleted. */
   changedAssets: TrashedAsset[];
-  /** How many of the prompted assets are still in the trash. */
-  remainingCount: number;
+  /** How many assets are still in the trash after a confirmed prompt. */
+  failedCount: number;
 }
 
 export interface TrashStoreState {
@@ -49,6 +50,27 @@ export function createTrashStore({ services, deletionStore, deviceStore, library
       return trashedAssets;
     }
 
+    /** Returns null if the user cancels the prompt. */
+    async function applyToBatch(action: TrashAction, assetIds: Set<string>): Promise<TrashActionResult | null> {
+      const assets = (await listRecordedAssets()).filter((asset) => assetIds.has(asset.id));
+      if (!trash || assets.length === 0) return { changedAssets: [], failedCount: 0 };
+
+      const isRestore = action === 'restore';
+      const promptedIds = getItemIds(assets);
+      const promptResult = await (isRestore
+        ? trash.restoreAssets(promptedIds)
+        : trash.deleteTrashedAssets(promptedIds));
+      if (promptResult === 'cancelled') return null;
+
+      const trashedIds = new Set(getItemIds(await listRecordedAssets()));
+      const existingIds = new Set(await mediaLibrary.getExistingAssetIds(promptedIds));
+      const untrashedAssets = assets.filter((asset) => !trashedIds.has(asset.id));
+      return {
+        changedAssets: untrashedAssets.filter((asset) => existingIds.has(asset.id) === isRestore),
+        failedCount: assets.length - untrashedAssets.length,
+      };
+    }
+
     return {
       trashedAssets: null,
       hasFailed: false,
@@ -63,21 +85,15 @@ export function createTrashStore({ services, deletionStore, deviceStore, library
       },
 
       async applyTrashAction(action, assetIds) {
-        const requestedIds = new Set(assetIds);
-        const assets = (await listRecordedAssets()).filter((asset) => requestedIds.has(asset.id));
-        if (!trash || assets.length === 0) return { promptResult: 'confirmed', changedAssets: [], remainingCount: 0 };
-
-        const isRestore = action === 'restore';
-        const promptedIds = getItemIds(assets);
+        const result: TrashActionResult = { changedAssets: [], failedCount: 0 };
         try {
-          const promptResult = await (isRestore
-            ? trash.restoreAssets(promptedIds)
-            : trash.deleteTrashedAssets(promptedIds));
-          const trashedIds = new Set(getItemIds(await listRecordedAssets()));
-          const existingIds = new Set(await mediaLibrary.getExistingAssetIds(promptedIds));
-          const untrashedAssets = assets.filter((asset) => !trashedIds.has(asset.id));
-          const changedAssets = untrashedAssets.filter((asset) => existingIds.has(asset.id) === isRestore);
-          return { promptResult, changedAssets, remainingCount: assets.length - untrashedAssets.length };
+          for (const batchIds of splitIntoBatches(assetIds, DELETION_BATCH_SIZE)) {
+            const batchResult = await applyToBatch(action, new Set(batchIds));
+            if (!batchResult) break;
+            result.changedAssets.push(...batchResult.changedAssets);
+            result.failedCount += batchResult.failedCount;
+          }
+          return result;
         } finally {
           deviceStore.getState().refreshDeviceState();
           void libraryStore.getState().loadLibrary();

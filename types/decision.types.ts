@@ -25,8 +25,8 @@ export type ChoiceLookup = (item: MediaItem) => Choice | null;
 /** Identifies a list of items to sort. It is serializable, so it can be a route parameter. */
 export type Collection =
   | { kind: 'month'; monthKey: string; filter: MediaFilter }
-  | { kind: 'random'; assetIds: string[] }
-  | { kind: 'largest' | 'screenshots' | 'onThisDay' | 'blurry' };
+  | { kind: 'random' | 'blurry'; assetIds: string[] }
+  | { kind: 'largest' | 'screenshots' | 'onThisDay' };
 
 export interface UndoEntry {
   item: MediaItem;
@@ -36,6 +36,7 @@ export interface UndoEntry {
 
 /** One swipe or one bulk action. */
 export interface UndoStep {
+  id: number;
   entries: UndoEntry[];
   /** Where the Sorter shows the items when the step is undone. */
   collection: Collection;

@@ -1,10 +1,10 @@
 import { LARGE_ITEM_MIN_BYTE_COUNT, RANDOM_COLLECTION_SIZE } from '@/constants/limits';
 import type { LibraryIndex } from '@/lib/library/libraryIndex';
 import { compareOldestFirst, getItemIds, matchesFilter } from '@/lib/library/mediaItems';
-import { parseMonthKey } from '@/lib/library/months';
 import type { SizeReader } from '@/lib/sizes/sizeReader';
 import type { ChoiceLookup, Collection } from '@/types/decision.types';
 import type { MediaFilter, MediaItem } from '@/types/media.types';
+import { parseMonthKey } from '@/utils/monthKeys';
 
 /** Oldest first. */
 export function getMonthItems(index: LibraryIndex, monthKey: string, filter: MediaFilter): MediaItem[] {

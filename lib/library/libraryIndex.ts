@@ -1,7 +1,8 @@
 import type { AssetMetadata, MediaFilter, MediaItem } from '@/types/media.types';
-import { areArraysIdentical } from '@/utils/arrays';
+import { areArraysIdentical, groupByKey } from '@/utils/arrays';
+import { compareMonthKeys, parseMonthKey } from '@/utils/monthKeys';
+import { groupAssetsByMonth } from './groupAssetsByMonth';
 import { areItemsEqual, createMediaItem } from './mediaItems';
-import { compareMonthKeys, groupAssetsByMonth } from './months';
 
 export interface Month {
   monthKey: string;
@@ -110,4 +111,9 @@ export function resolveListedItems<Entry extends { item: MediaItem }>(index: Lib
     if (item) listedEntries.push(item === entry.item ? entry : { ...entry, item });
   }
   return listedEntries;
+}
+
+/** The undated group has the year null. */
+export function groupMonthsByYear(months: Month[]): Map<number | null, Month[]> {
+  return groupByKey(months, (month) => parseMonthKey(month.monthKey)?.year ?? null);
 }

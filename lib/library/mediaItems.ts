@@ -1,5 +1,5 @@
 import type { AssetMetadata, MediaFilter, MediaItem } from '@/types/media.types';
-import { UNDATED_MONTH_KEY } from './months';
+import { UNDATED_MONTH_KEY } from '@/utils/monthKeys';
 
 export const MEDIA_FILTERS: readonly MediaFilter[] = ['all', 'photo', 'video'];
 

@@ -1,7 +1,7 @@
 import { compareOldestFirst, matchesFilter } from '@/lib/library/mediaItems';
-import { compareMonthKeys } from '@/lib/library/months';
 import type { MediaFilter, MediaItem } from '@/types/media.types';
 import { groupByKey } from '@/utils/arrays';
+import { compareMonthKeys } from '@/utils/monthKeys';
 
 export interface ReviewSection {
   monthKey: string;

@@ -20,8 +20,3 @@ export function addSizeTotals(totals: SizeTotal[]): SizeTotal {
   }
   return sum;
 }
-
-/** False when the total has items and none of them has a known size. */
-export function hasKnownSize({ itemCount, unknownCount }: SizeTotal): boolean {
-  return itemCount === 0 || unknownCount < itemCount;
-}

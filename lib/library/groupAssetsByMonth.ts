@@ -1,7 +1,6 @@
 import { DAY_MS } from '@/constants/time';
 import type { AssetMetadata } from '@/types/media.types';
-
-export const UNDATED_MONTH_KEY = 'undated';
+import { createMonthKey, UNDATED_MONTH_KEY } from '@/utils/monthKeys';
 
 const EARLIEST_PHOTOGRAPH_TIME = Date.UTC(1826, 0, 1);
 /** Allows for a camera set to another time zone. */
@@ -46,23 +45,9 @@ export function groupAssetsByMonth(assets: AssetMetadata[], now: number): Map<st
       const monthIndex = date.getMonth();
       monthStart = new Date(year, monthIndex).getTime();
       monthEnd = new Date(year, monthIndex + 1).getTime();
-      monthGroup = getGroup(`${year}-${String(monthIndex + 1).padStart(2, '0')}`);
+      monthGroup = getGroup(createMonthKey(year, monthIndex));
     }
     monthGroup.push(asset);
   }
   return groups;
-}
-
-/** Returns null for `UNDATED_MONTH_KEY`. `monthIndex` is 0 for January. */
-export function parseMonthKey(monthKey: string): { year: number; monthIndex: number } | null {
-  if (monthKey === UNDATED_MONTH_KEY) return null;
-  const [year, month] = monthKey.split('-').map(Number);
-  return { year, monthIndex: month - 1 };
-}
-
-/** Orders distinct month keys newest first, with `UNDATED_MONTH_KEY` last. */
-export function compareMonthKeys(left: string, right: string): number {
-  if (left === UNDATED_MONTH_KEY) return 1;
-  if (right === UNDATED_MONTH_KEY) return -1;
-  return left < right ? 1 : -1;
 }

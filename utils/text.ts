@@ -1,0 +1,11 @@
+type OptionalText = string | false | null | undefined;
+
+/** Joins the non-empty `parts` of a visible line, as in "312 items · 2.4 GB". */
+export function joinDetails(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Joins the non-empty `parts` of an accessibility label with a separator that screen readers pause at. */
+export function joinLabels(...parts: OptionalText[]): string {
+  return parts.filter(Boolean).join(', ');
+}
