@@ -1,0 +1,70 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { radius, spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+import type { LabeledAction } from '@/types/ui.types';
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import type { IconName } from './Icon';
+import IconTile from './IconTile';
+import Text from './Text';
+
+interface DialogProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  dismissAction: LabeledAction;
+  confirmAction?: LabeledAction;
+  isDestructive?: boolean;
+}
+
+/** Visible for as long as it is mounted. */
+export default function Dialog({
+  icon,
+  title,
+  message,
+  dismissAction,
+  confirmAction,
+  isDestructive = false,
+}: DialogProps) {
+  const { colors } = useTheme();
+  return (
+    <Portal>
+      <PaperDialog
+        visible
+        testID="dialog"
+        onDismiss={dismissAction.onPress}
+        style={[styles.dialog, { backgroundColor: colors.raisedCard }]}
+      >
+        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+          <View style={styles.text}>
+            <IconTile icon={icon} tint={isDestructive ? 'peachTint' : 'goldTint'} size={48} />
+            <Text role="heading" variant="heading" isCentered>
+              {title}
+            </Text>
+            <Text color={colors.mutedText} isCentered>
+              {message}
+            </Text>
+          </View>
+          <ButtonRow>
+            <Button variant="outline" {...dismissAction} />
+            {confirmAction && <Button variant={isDestructive ? 'destructive' : 'primary'} {...confirmAction} />}
+          </ButtonRow>
+        </ScrollView>
+      </PaperDialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '88%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    borderRadius: radius.dialog,
+  },
+  content: { gap: spacing.xl, padding: spacing.xl, paddingTop: 0 },
+  text: { alignItems: 'center', gap: spacing.md },
+});
