@@ -1,0 +1,82 @@
+import { memo, useCallback } from 'react';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { type SharedValue } from 'react-native-reanimated';
+import { palette, radius } from '@/constants/theme';
+import { useLocalization } from '@/contexts';
+import { useCardMotion } from '@/hooks/useCardMotion';
+import { useItemLabel } from '@/hooks/useItemLabel';
+import { useSwipeGesture } from '@/hooks/useSwipeGesture';
+import type { CardTransition } from '@/stores/deckStore';
+import type { Choice, ItemChoice } from '@/types/decision.types';
+import type { MediaItem } from '@/types/media.types';
+import { joinLabels } from '@/utils/text';
+import CardBadges from './CardBadges';
+import CardContent from './CardContent';
+import SwipeLabels from './SwipeLabels';
+
+const CHOICES: Choice[] = ['keep', 'aside'];
+
+interface SwipeCardProps extends ItemChoice {
+  /** 0 for the top card and for an exiting one. */
+  stackIndex: number;
+  transition: CardTransition | null;
+  /** True for the top card once it has come to rest. */
+  isSettled: boolean;
+  cardWidth: number;
+  dragProgress: SharedValue<number>;
+  onSwipe(item: MediaItem, choice: Choice): void;
+  onAccessibilityChoice(item: MediaItem, choice: Choice): void;
+}
+
+function SwipeCard(props: SwipeCardProps) {
+  const { item, choice, stackIndex, transition, cardWidth, dragProgress, onSwipe, onAccessibilityChoice } = props;
+  const { formatMessage } = useLocalization();
+  const label = joinLabels(useItemLabel(item), choice && formatMessage(`choices.${choice}State`));
+  const isTop = stackIndex === 0 && transition?.kind !== 'exit';
+
+  const { translationX, cardStyle, exitDistance } = useCardMotion({ stackIndex, transition, cardWidth, dragProgress });
+  const handleSwipe = useCallback((swipeChoice: Choice) => onSwipe(item, swipeChoice), [item, onSwipe]);
+  const gesture = useSwipeGesture({
+    testID: `swipe-${item.id}`,
+    isEnabled: isTop,
+    cardWidth,
+    exitDistance,
+    translationX,
+    dragProgress,
+    onSwipe: handleSwipe,
+  });
+
+  function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
+    if (actionName === 'keep' || actionName === 'aside') onAccessibilityChoice(item, actionName);
+  }
+
+  return (
+    <View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, !isTop && styles.inert]}>
+      <GestureDetector gesture={gesture}>
+        <Animated.View testID={`card-${item.id}`} style={[styles.card, cardStyle]}>
+          {/* A sibling of the content, because an accessible parent would hide the playback controls. */}
+          <View
+            accessible
+            testID={isTop ? 'top-card' : undefined}
+            role="img"
+            aria-label={label}
+            accessibilityActions={CHOICES.map((name) => ({ name, label: formatMessage(`choices.${name}`) }))}
+            onAccessibilityAction={handleAccessibilityAction}
+            style={StyleSheet.absoluteFill}
+          />
+          <CardContent item={item} />
+          <CardBadges item={item} choice={choice} />
+          <SwipeLabels translationX={translationX} cardWidth={cardWidth} />
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, borderRadius: radius.sheet, overflow: 'hidden', backgroundColor: palette.navy },
+  inert: { pointerEvents: 'none' },
+});
+
+export default memo(SwipeCard);

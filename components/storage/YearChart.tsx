@@ -1,0 +1,52 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ListSection, Text } from '@/components/ui';
+import { palette, radius, spacing } from '@/constants/theme';
+import { useLocalization } from '@/contexts';
+import { useFocusedIndex, useFocusedSizes } from '@/hooks/focusedSelectors';
+import { useTheme } from '@/hooks/useTheme';
+import { groupMonthsByYear } from '@/lib/library/libraryIndex';
+import { joinLabels } from '@/utils/text';
+
+const MAX_BAR_HEIGHT = 96;
+const MIN_BAR_HEIGHT = 4;
+
+/** The library's size for each year, newest first, so that a long history scrolls out of view at its oldest end. */
+export default function YearChart() {
+  const { colors } = useTheme();
+  const { formatMessage, formatYear, formatSizeTotal } = useLocalization();
+  const { months } = useFocusedIndex();
+  const { getMonthsTotal } = useFocusedSizes();
+  const years = [...groupMonthsByYear(months)].map(([year, yearMonths]) => ({
+    year,
+    total: getMonthsTotal(yearMonths, 'all'),
+  }));
+  const maxByteCount = Math.max(0, ...years.map(({ total }) => total.byteCount));
+  if (maxByteCount === 0) return null;
+
+  return (
+    <ListSection title={formatMessage('storage.yearSection')}>
+      <ScrollView horizontal contentContainerStyle={styles.chart}>
+        {years.map(({ year, total }) => {
+          const size = formatSizeTotal(total) ?? formatMessage('sizes.unknown');
+          const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * total.byteCount) / maxByteCount);
+          const backgroundColor = total.byteCount === maxByteCount ? colors.activeTab : palette.steel;
+          return (
+            <View key={String(year)} accessible aria-label={joinLabels(formatYear(year), size)} style={styles.column}>
+              <Text variant="tabActive">{size}</Text>
+              <View style={[styles.bar, { height, backgroundColor }]} />
+              <Text variant="caption" color={colors.mutedText}>
+                {formatYear(year)}
+              </Text>
+            </View>
+          );
+        })}
+      </ScrollView>
+    </ListSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexGrow: 1, alignItems: 'flex-end', justifyContent: 'space-evenly', gap: spacing.sm, padding: spacing.lg },
+  column: { alignItems: 'center', gap: spacing.xs },
+  bar: { width: 40, borderRadius: radius.sm },
+});
