@@ -9,6 +9,11 @@
   scrollbar-width: none;
 }
 
+/* Hides the outline and alternative text of an image that is waiting for a cloud download. */
+img:not([src]) {
+  opacity: 0;
+}
+
 html {
   overscroll-behavior: none;
 }

@@ -19,8 +19,8 @@ type AssetFields = Partial<SampleAsset> & Pick<SampleAsset, 'variant' | 'creatio
 const MONTHLY_COUNTS = [9, 26, 17, 21, 12, 28, 19, 14, 11, 16, 8, 10, 13, 18, 7, 12, 9, 20, 15, 8, 11, 6, 9, 7, 8];
 /** Applies to the scenes that have a clip. */
 const VIDEO_PROBABILITY = 0.3;
-const DOG_RETAKES = ['dogs-retake-1.jpg', 'dogs-retake-2.jpg', 'dogs-retake-3.jpg'];
-const BRUSH_RETAKES = ['paint-brushes-retake-1.jpg', 'paint-brushes-retake-2.jpg', 'paint-brushes-retake-3.jpg'];
+const DOG_RETAKES = ['dogs-retake-1.jpg', 'dogs-retake-3.jpg', 'dogs-retake-2.jpg'];
+const BRUSH_RETAKES = ['paint-brushes-retake-1.jpg', 'paint-brushes-retake-3.jpg', 'paint-brushes-retake-2.jpg'];
 
 function getDimensions(fileName: string, longSide: number): { width: number; height: number } {
   const image = getSampleImage(fileName);
@@ -38,18 +38,24 @@ function describeVideo({ posterFileName, durationSec }: SampleClip, creationTime
 }
 
 /** Daytime captures on a few days of one month, newest first. One of the days has the date of `endTime`. */
-function generateMonthTimes(endTime: number, monthOffset: number, count: number): number[] {
+function generateMonthTimes(endTime: number, monthOffset: number): number[] {
   const random = new SeededRandom(`${monthOffset}/times`);
   const endDate = new Date(endTime);
   const lastDay = monthOffset === 0 ? endDate.getDate() : 28;
   const days = [endDate.getDate(), ...Array.from({ length: 3 }, () => random.getInteger(1, lastDay))];
   const monthStartTime = new Date(endDate.getFullYear(), endDate.getMonth() - monthOffset).getTime();
 
-  const times = Array.from({ length: count }, (_time, index) => {
+  const times = Array.from({ length: MONTHLY_COUNTS[monthOffset] }, (_time, index) => {
     const dayStartTime = monthStartTime + (days[index % days.length] - 1) * DAY_MS;
     return Math.min(dayStartTime + random.getInteger(8 * HOUR_MS, 19 * HOUR_MS), endTime - index * 7 * MINUTE_MS);
   });
   return times.sort((left, right) => right - left);
+}
+
+/** A time between the first and last capture of a month, so that an item at it is not the month's cover. */
+function getMidMonthTime(endTime: number, monthOffset: number): number {
+  const times = generateMonthTimes(endTime, monthOffset);
+  return times[Math.floor(times.length / 2)] - 3 * MINUTE_MS;
 }
 
 /** Cycles through the scenes, starting each month at the next one, so that neighbours and month covers differ. */
@@ -57,8 +63,8 @@ function describeCameraAssets(platform: DevicePlatform, endTime: number): AssetF
   const random = new SeededRandom('camera');
   const variantCounts = new Map<string, number>();
 
-  return MONTHLY_COUNTS.flatMap((count, monthOffset) =>
-    generateMonthTimes(endTime, monthOffset, count).map((creationTime, index) => {
+  return MONTHLY_COUNTS.flatMap((_count, monthOffset) =>
+    generateMonthTimes(endTime, monthOffset).map((creationTime, index) => {
       const { fileNames, clip } = SCENES[(monthOffset + index) % SCENES.length];
       if (clip && index > 0 && random.getBoolean(VIDEO_PROBABILITY)) return describeVideo(clip, creationTime);
 
@@ -87,28 +93,28 @@ function createPannedVariants(fileName: string, count: number): ImageVariant[] {
 function describeBursts(endTime: number): AssetFields[] {
   const createRetakeVariants = (fileNames: string[]) => fileNames.map((fileName) => ({ fileName, zoom: 1.1 }));
   return [
-    ...describeBurst(createRetakeVariants(DOG_RETAKES), endTime - 13 * DAY_MS),
-    ...describeBurst(createRetakeVariants(BRUSH_RETAKES), endTime - 47 * DAY_MS),
-    ...describeBurst(createPannedVariants('mountain-path-portrait.jpg', 5), endTime - 139 * DAY_MS),
-    ...describeBurst(createPannedVariants('autumn-ridge.jpg', 2), endTime - 440 * DAY_MS),
+    ...describeBurst(createRetakeVariants(DOG_RETAKES), getMidMonthTime(endTime, 1)),
+    ...describeBurst(createRetakeVariants(BRUSH_RETAKES), getMidMonthTime(endTime, 2)),
+    ...describeBurst(createPannedVariants('mountain-path-portrait.jpg', 5), getMidMonthTime(endTime, 5)),
+    ...describeBurst(createPannedVariants('autumn-ridge.jpg', 2), getMidMonthTime(endTime, 15)),
   ];
 }
 
 function describeScreenshots(endTime: number): AssetFields[] {
   return SCREENSHOT_FILE_NAMES.map((fileName, index) => ({
     variant: { fileName },
-    creationTime: endTime - (2 + index * 23) * DAY_MS,
+    creationTime: getMidMonthTime(endTime, index) - MINUTE_MS,
     width: 1170,
     height: 2532,
     isScreenCapture: true,
   }));
 }
 
-/** Downscaled copies, as saved from a messaging app a day after the original was taken. */
+/** Downscaled copies, as saved from a messaging app hours after the original was taken. */
 function describeCopies(cameraAssets: AssetFields[]): AssetFields[] {
   const photos = cameraAssets.filter((asset) => asset.mediaType !== 'video');
   return [photos[20], photos[60], photos[130]].map(({ variant, creationTime }) =>
-    describePhoto(variant, creationTime === null ? null : creationTime + DAY_MS, 1600),
+    describePhoto(variant, creationTime === null ? null : creationTime + 4 * HOUR_MS, 1600),
   );
 }
 
@@ -122,7 +128,10 @@ export function createSampleAssets(platform: DevicePlatform, endTime: number): S
   const random = new SeededRandom('sizes');
   const cameraAssets = describeCameraAssets(platform, endTime);
   const undatedPhoto = describePhoto({ fileName: 'living-room.jpg', zoom: 1.1, tintColor: 'tan' }, null, 1800);
-  const unreadablePhoto = { ...describePhoto({ fileName: 'stream.jpg' }, endTime - 200 * DAY_MS), isReadable: false };
+  const unreadablePhoto = {
+    ...describePhoto({ fileName: 'stream.jpg' }, getMidMonthTime(endTime, 6)),
+    isReadable: false,
+  };
 
   return [
     ...cameraAssets,

@@ -1,6 +1,6 @@
 import type { FakeAsset } from '@/test/fakes/createFakeAsset';
 import { SeededRandom } from '@/test/fakes/SeededRandom';
-import { CLIPS, getSampleImage, isPortrait, LIVE_PHOTO_CLIPS, SCENES, SCREENSHOT_FILE_NAMES } from './sampleMedia';
+import { CLIPS, getSampleImage, isPortrait, SCENES, SCREENSHOT_FILE_NAMES } from './sampleMedia';
 
 /** A crop and colour grade that make one sample image look like a separate photograph. */
 export interface ImageVariant {
@@ -45,8 +45,7 @@ export function createImageVariant(fileName: string, variantIndex: number): Imag
 }
 
 function listCandidateFileNames(asset: FakeAsset): string[] {
-  if (asset.mediaType === 'video') return CLIPS.map((clip) => clip.posterFileName);
-  if (asset.isLivePhoto) return LIVE_PHOTO_CLIPS.map((clip) => clip.posterFileName);
+  if (asset.mediaType === 'video' || asset.isLivePhoto) return CLIPS.map((clip) => clip.posterFileName);
   return asset.isScreenCapture ? SCREENSHOT_FILE_NAMES : SCENES.flatMap((scene) => scene.fileNames);
 }
 

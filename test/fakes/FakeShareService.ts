@@ -33,6 +33,7 @@ export class FakeShareService implements ShareService {
 
   async createShareFile({ id, mediaType }: Pick<AssetMetadata, 'id' | 'mediaType'>): Promise<ShareFile> {
     await this.calls.createShareFile.interceptCall(id);
+    this.pruneFiles();
     const asset = this.library.getAccessibleAsset(id);
     await this.cloud.downloadOriginal(asset);
     if (!asset.isReadable) throw new Error(`Asset ${id} is unreadable`);
@@ -51,6 +52,10 @@ export class FakeShareService implements ShareService {
 
   async removeExpiredFiles(): Promise<void> {
     await this.calls.removeExpiredFiles.interceptCall();
+    this.pruneFiles();
+  }
+
+  private pruneFiles(): void {
     for (const file of this.temporaryFiles) {
       if (Date.now() - file.createdAt > SHARE_FILE_MAX_AGE_MS) this.temporaryFiles.delete(file);
     }
