@@ -6,9 +6,6 @@ import type { MediaLibraryService, PromptResult } from '@/types/services.types';
 import { assertLibraryAccess } from './accessService';
 import { convertAndroidRow, convertIosRow, SCREEN_CAPTURE_PATH_PATTERNS } from './assetMetadata';
 
-/** `PHPhotosError.userCancelled`, in Latin and Arabic-Indic digits. */
-const USER_CANCELLED_CODE = /3072|٣٠٧٢/;
-
 async function convertRows(rows: AssetRow[]): Promise<AssetMetadata[]> {
   if (Platform.OS === 'ios') return rows.map(convertIosRow);
 
@@ -41,23 +38,6 @@ async function getExistingAssetIds(assetIds: string[]): Promise<string[]> {
   await assertLibraryAccess();
   const existingIds = new Set(await MediaLibraryExtensions.getExistingAssetIds(assetIds));
   return assetIds.filter((assetId) => existingIds.has(assetId));
-}
-
-/** Expo keeps only the localized description of a PhotoKit error, which contains its domain and code. */
-function isPhotoKitCancellation(error: unknown): boolean {
-  const description = String(error);
-  return description.includes('PHPhotosErrorDomain') && USER_CANCELLED_CODE.test(description);
-}
-
-/** iOS only: on Android, `Asset.delete` deletes permanently. */
-async function moveToRecentlyDeleted(assetIds: string[]): Promise<PromptResult> {
-  try {
-    await Asset.delete(assetIds.map((assetId) => new Asset(assetId)));
-    return 'confirmed';
-  } catch (error) {
-    if (isPhotoKitCancellation(error)) return 'cancelled';
-    throw error;
-  }
 }
 
 /** Avoids `Asset.setFavorite`, which asks the user for permission to modify each file. */
@@ -94,7 +74,7 @@ export const mediaLibraryService: MediaLibraryService = {
   async trashAssets(assetIds) {
     const existingIds = await getExistingAssetIds(assetIds);
     if (existingIds.length === 0) return 'confirmed';
-    return Platform.OS === 'ios' ? moveToRecentlyDeleted(existingIds) : MediaLibraryExtensions.trashAssets(existingIds);
+    return MediaLibraryExtensions.trashAssets(existingIds);
   },
 
   async setFavorite(assetId, isFavorite) {

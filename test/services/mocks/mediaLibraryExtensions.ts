@@ -35,6 +35,7 @@ const commonFunctions: CommonFunctions = {
   getExistingAssetIds: async (assetIds) => queryAssetsById(assetIds).map(({ id }) => id),
   getAssetSizes: async (assetIds) => readValuesByAssetId(assetIds, (asset) => asset.byteCount),
   readPixelBuffers: async (assetIds) => readValuesByAssetId(assetIds, (asset) => asset.pixelBuffers),
+  trashAssets: async (assetIds) => showPrompt('trash', assetIds, (asset) => (asset.isTrashed = true)),
 };
 
 const iosFunctions: IosFunctions = {
@@ -65,10 +66,6 @@ const androidFunctions: AndroidFunctions = {
       byteCount: asset.byteCount,
       dateExpiresSec: asset.trashExpirySec,
     }));
-  },
-
-  async trashAssets(assetIds) {
-    return showPrompt('trash', assetIds, (asset) => (asset.isTrashed = true));
   },
 
   async restoreAssets(assetIds) {
