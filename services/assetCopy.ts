@@ -18,7 +18,8 @@ function createChildUri(directory: Directory, fileName: string): string {
 
 async function copyAndroidAsset(asset: Asset, directory: Directory): Promise<string> {
   const copyUri = createChildUri(directory, await asset.getFilename());
-  await copyAsync({ from: asset.id, to: copyUri });
+  // `copyAsync` would block the thread that all Expo modules share, and it leaves both files open.
+  await new File(asset.id).copy(new File(copyUri));
   return copyUri;
 }
 

@@ -1,9 +1,9 @@
-import { Asset, AssetUriVersion } from 'expo-media-library';
+import { Asset } from 'expo-media-library';
 import { Platform } from 'react-native';
 import { MediaLibraryExtensions } from '@/modules/media-library-extensions';
 import type { MediaContentService } from '@/types/services.types';
 import { discardEntry } from './fileRemoval';
-import { getLivePhotoClipFile, getSlowMotionExportFile } from './temporaryClips';
+import { createVideoCopy, getLivePhotoClipFile } from './temporaryClips';
 
 /** The size up to which iOS normally keeps a thumbnail of an asset whose original is only in iCloud. */
 const CLOUD_THUMBNAIL_PIXEL_SIZE = 256;
@@ -28,8 +28,9 @@ export const mediaContentService: MediaContentService = {
   async loadVideoClip(assetId, version) {
     // Android has one version of each video.
     if (version === 'current' || Platform.OS === 'android') return { uri: assetId, release: () => {} };
-    const uri = await new Asset(assetId).getUri({ version: AssetUriVersion.ORIGINAL });
-    return { uri, release: () => discardEntry(getSlowMotionExportFile(uri)) };
+    // The URI from `Asset.getUri` lacks the sandbox permission that a player needs to open a library file.
+    const file = await createVideoCopy(assetId);
+    return { uri: file.uri, release: () => discardEntry(file) };
   },
 
   async loadLivePhotoClip(assetId) {

@@ -1,4 +1,5 @@
 import './mocks/registerMocks';
+import { File } from 'expo-file-system';
 import { SHARE_FILE_MAX_AGE_MS } from '@/constants/limits';
 import { createShareService } from '@/services/shareService';
 import type { MediaType } from '@/types/media.types';
@@ -18,6 +19,14 @@ it('declares the MIME type from the media type', async () => {
   await shareAsset(addVideo().id, 'video');
 
   expect(fakeDevice.sharedFiles.map(({ options }) => options.mimeType)).toEqual(['image/*', 'video/*']);
+});
+
+it('copies with File.copy, which does not block other native calls', async () => {
+  const copy = jest.spyOn(File.prototype, 'copy');
+
+  await shareAsset(addVideo().id, 'video');
+
+  expect(copy).toHaveBeenCalledTimes(1);
 });
 
 it('keeps the copy for the receiving app until it expires', async () => {

@@ -1,6 +1,5 @@
 /** Mocks `expo-file-system` and `expo-file-system/legacy`. */
 import { posix as path } from 'node:path';
-import { Platform } from 'react-native';
 import { CACHE_PATH, downloadAsset, fakeDevice, hasAccess } from './fakeDevice';
 
 const { Paths: ActualPaths } = jest.requireActual<typeof import('expo-file-system')>('expo-file-system');
@@ -24,6 +23,14 @@ export function readFile(filePath: string): string | Uint8Array {
   const content = fakeDevice.files.get(filePath);
   if (content === undefined) throw new Error(`No such file: ${filePath}`);
   return content;
+}
+
+/** The content of the copy names the version that was copied. */
+function copyAsset(assetId: string, destinationPath: string): void {
+  if (fakeDevice.files.has(destinationPath)) throw new Error(`File already exists: ${destinationPath}`);
+  writeFile(destinationPath, 'partial');
+  if (fakeDevice.isDiskFull) throw new Error('No space left on device');
+  writeFile(destinationPath, downloadAsset(assetId).editedExtension ? 'edited' : 'original');
 }
 
 abstract class FakeEntry {
@@ -64,6 +71,11 @@ class FakeFile extends FakeEntry {
   async write(content: Uint8Array) {
     if (fakeDevice.isDiskFull) throw new Error('No space left on device');
     writeFile(this.path, content);
+  }
+
+  /** The source is an Android asset, whose id is a content URI. */
+  async copy(destination: FakeFile) {
+    copyAsset(this.uri, destination.path);
   }
 
   async move(destination: FakeFile) {
@@ -110,14 +122,10 @@ export const Paths = {
   extname: ActualPaths.extname,
 };
 
-/** Copies an asset by id. The content of the copy names the version that was copied. */
+/** The source is an iOS asset. Never settles without access. */
 export async function copyAsync({ from, to }: { from: string; to: string }): Promise<void> {
-  if (Platform.OS === 'ios' && !hasAccess()) return new Promise(() => {});
-  const destinationPath = convertUriToPath(to);
-  if (Platform.OS === 'ios' && fakeDevice.files.has(destinationPath)) throw new Error(`File already exists: ${to}`);
-  writeFile(destinationPath, 'partial');
-  if (fakeDevice.isDiskFull) throw new Error('No space left on device');
-  writeFile(destinationPath, downloadAsset(from).editedExtension ? 'edited' : 'original');
+  if (!hasAccess()) return new Promise(() => {});
+  copyAsset(from, convertUriToPath(to));
 }
 
 export const getFreeDiskStorageAsync = jest.fn<Promise<number>, []>();

@@ -3,18 +3,10 @@ import { posix as path } from 'node:path';
 import type { AssetMetadata as AssetRow, MediaLibraryAssetsChangeEvent } from 'expo-media-library';
 import { Platform } from 'react-native';
 import { writeFile } from './expoFileSystem';
-import {
-  downloadAsset,
-  fakeDevice,
-  getAsset,
-  LIBRARY_PATH,
-  queryAssets,
-  showPrompt,
-  TEMPORARY_PATH,
-} from './fakeDevice';
+import { downloadAsset, fakeDevice, getAsset, LIBRARY_PATH, queryAssets, TEMPORARY_PATH } from './fakeDevice';
 
 export const AssetField = { CREATION_TIME: 'creationTime', MEDIA_TYPE: 'mediaType' };
-export const AssetUriVersion = { CURRENT: 'current', ORIGINAL: 'original' };
+export const AssetUriVersion = { CURRENT: 'current' };
 export const MediaSubtype = { LIVE_PHOTO: 'livePhoto', SCREENSHOT: 'screenshot', SCREEN_RECORDING: 'screenRecording' };
 export const MediaType = { AUDIO: 'audio', IMAGE: 'image', UNKNOWN: 'unknown', VIDEO: 'video' };
 export const PermissionStatus = { DENIED: 'denied', GRANTED: 'granted', UNDETERMINED: 'undetermined' };
@@ -53,17 +45,6 @@ class FakeAssetHandle {
     fakeDevice.nativeCallCount += 1;
   }
 
-  /** Moves assets to Recently Deleted on iOS, and deletes them permanently on Android. */
-  static async delete(handles: FakeAssetHandle[]) {
-    const assetIds = handles.map(({ id }) => id);
-    const result =
-      Platform.OS === 'ios'
-        ? showPrompt('trash', assetIds, (asset) => (asset.isTrashed = true))
-        : showPrompt('deletePermanently', assetIds, (asset) => fakeDevice.assets.delete(asset.id));
-    if (result === 'cancelled')
-      throw new Error('The operation couldn’t be completed. (PHPhotosErrorDomain error 3072.)');
-  }
-
   getCreationTime = async () => getAsset(this.id).creationTime;
   getDuration = async () => getAsset(this.id).duration;
   getFavorite = async () => getAsset(this.id).isFavorite;
@@ -91,13 +72,13 @@ class FakeAssetHandle {
   }
 
   /** Returns a file of the user's library, except that each call exports a slow-motion video to a new file. */
-  async getUri({ version } = { version: 'current' }) {
+  async getUri() {
     const asset = downloadAsset(this.id);
     if (asset.isSlowMotion) {
       fakeDevice.directoryPaths.add(SLOW_MOTION_EXPORT_PATH);
       return writeFile(`${SLOW_MOTION_EXPORT_PATH}/slowMoVideo-${randomUUID()}.mov`, 'slow motion');
     }
-    return version === 'current' && asset.editedExtension
+    return asset.editedExtension
       ? writeFile(`${LIBRARY_PATH}/FullSizeRender${asset.editedExtension}`, 'edited')
       : writeFile(`${LIBRARY_PATH}/Original${path.extname(asset.filename ?? '')}`, 'original');
   }
