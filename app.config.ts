@@ -8,6 +8,8 @@ const NAVY = '#1A3A52';
 const SUPPORTED_LOCALES = ['en', 'ja', 'ko', 'zh-Hans', 'zh-Hant', 'es', 'fr', 'de', 'it', 'pt-BR', 'ru', 'ar', 'hi'];
 const PHOTOS_PERMISSION_TEXT =
   'Rollsift shows your photos and videos so you can choose which to keep. Everything happens on this device.';
+/** iOS terminates an app without this text when the user chooses Save Image or Save Video in the share sheet. */
+const SAVE_PHOTOS_PERMISSION_TEXT = 'Rollsift adds a copy to your library only when you choose to save one.';
 
 /** Declared by libraries or by the project template, for features that the app does not use. */
 const UNUSED_PERMISSIONS = [
@@ -77,7 +79,7 @@ const config: ExpoConfig = {
       'expo-media-library',
       {
         photosPermission: PHOTOS_PERMISSION_TEXT,
-        savePhotosPermission: false,
+        savePhotosPermission: SAVE_PHOTOS_PERMISSION_TEXT,
         granularPermissions: ['photo', 'video'],
         preventAutomaticLimitedAccessAlert: true,
       },

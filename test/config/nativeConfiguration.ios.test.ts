@@ -13,11 +13,15 @@ it('follows the system appearance', () => {
   expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
 });
 
-it('declares photo library usage only', () => {
+it('declares usage only for reading the photo library and for saving from the share sheet', () => {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
   // expo-dev-client adds the local network key, and an Xcode build phase that removes it from release builds.
-  expect(usageKeys.sort()).toEqual(['NSLocalNetworkUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(usageKeys.sort()).toEqual([
+    'NSLocalNetworkUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
 });
 
 it('suppresses the automatic limited-access alert', () => {
