@@ -13,8 +13,10 @@ export const useDecisionStore = createSelectorHook((stores) => stores.decisionSt
 export const useDeletionStore = createSelectorHook((stores) => stores.deletionStore);
 export const useDeviceStore = createSelectorHook((stores) => stores.deviceStore);
 export const useLibraryStore = createSelectorHook((stores) => stores.libraryStore);
+export const useMarkStore = createSelectorHook((stores) => stores.markStore);
 export const usePersistenceStore = createSelectorHook((stores) => stores.persistenceStore);
 export const usePreferencesStore = createSelectorHook((stores) => stores.preferencesStore);
+export const useScanStore = createSelectorHook((stores) => stores.scanStore);
 export const useSizeStore = createSelectorHook((stores) => stores.sizeStore);
 export const useToastStore = createSelectorHook((stores) => stores.toastStore);
 export const useTrashStore = createSelectorHook((stores) => stores.trashStore);

@@ -8,8 +8,10 @@ import { createDecisionStore } from './decisionStore';
 import { createDeletionStore } from './deletionStore';
 import { createDeviceStore } from './deviceStore';
 import { createLibraryStore } from './libraryStore';
+import { createMarkStore } from './markStore';
 import { createPersistenceStore } from './persistenceStore';
 import { createPreferencesStore } from './preferencesStore';
+import { createScanStore } from './scanStore';
 import { createSizeStore } from './sizeStore';
 import { createToastStore } from './toastStore';
 import { createTrashStore } from './trashStore';
@@ -34,6 +36,8 @@ export function createStores(services: Services) {
   const sizeStore = createSizeStore(services, libraryStore);
   const deletionStore = createDeletionStore({ services, storage, recordMap, libraryStore, decisionStore, sizeStore });
   const trashStore = createTrashStore({ services, deletionStore, deviceStore, libraryStore });
+  const scanStore = createScanStore({ services, deviceStore, libraryStore, preferencesStore });
+  const markStore = createMarkStore();
   const toastStore = createToastStore();
 
   return {
@@ -47,6 +51,8 @@ export function createStores(services: Services) {
     sizeStore,
     deletionStore,
     trashStore,
+    scanStore,
+    markStore,
     toastStore,
   };
 }

@@ -30,10 +30,11 @@ async function pruneDecisionsAtLaunch({ accessStore, libraryStore, decisionStore
 }
 
 /** Updates what is derived from a complete listing, once the stored data has loaded. */
-function refreshDerivedData({ libraryStore, decisionStore, deletionStore, sizeStore }: Stores): void {
+function refreshDerivedData({ libraryStore, decisionStore, deletionStore, sizeStore, scanStore }: Stores): void {
   if (libraryStore.getState().status !== 'complete' || !decisionStore.getState().isLoaded) return;
   deletionStore.getState().refreshRecords();
   void sizeStore.getState().loadSizes();
+  void scanStore.getState().updateScan();
 }
 
 /** Frees the space that caches take, since a full disk is the usual cause of a failed write. */
@@ -84,5 +85,6 @@ export function startStores(services: Services, stores: Stores): Unsubscribe {
   return () => {
     for (const unsubscribe of subscriptions) unsubscribe();
     storage.cancelRetry();
+    stores.scanStore.getState().cancelScan();
   };
 }

@@ -20,5 +20,6 @@ export type RootStackParamList = {
   /** From Review, the viewer pages through `assetIds` and offers "Return to kept". */
   Viewer: { assetIds: string[]; initialIndex: number; origin: 'sorter' | 'review' };
   SimilarShots: undefined;
-  Compare: { groupId: string };
+  /** Identifies the group by its members, because a group's id can change when the library does. */
+  Compare: { assetIds: string[] };
 };

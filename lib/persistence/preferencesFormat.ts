@@ -12,8 +12,8 @@ const preferencesSchema = v.object({
   isSoundEnabled: v.fallback(v.boolean(), false),
   isHapticsEnabled: v.fallback(v.boolean(), true),
   hasSeenSwipeHint: v.fallback(v.boolean(), false),
-  /** True once the user has started the similar-shot scan, until they pause it. */
-  isScanEnabled: v.fallback(v.boolean(), false),
+  /** What the user last asked of the similar-shot scan. It stays `active` after the scan completes. */
+  scanMode: v.fallback(v.picklist(['notStarted', 'active', 'paused']), 'notStarted'),
 });
 
 export type Preferences = v.InferOutput<typeof preferencesSchema>;

@@ -1,0 +1,67 @@
+import { resolveListedItems, type LibraryIndex } from '@/lib/library/libraryIndex';
+import { compareOldestFirst } from '@/lib/library/mediaItems';
+import { suggestBestShot, type BestShotSuggestion } from '@/lib/similarity';
+import type { Choice, ChoiceLookup, ItemChoice } from '@/types/decision.types';
+import type { MediaItem } from '@/types/media.types';
+import { areArraysIdentical } from '@/utils/arrays';
+import type { ScannedGroup, ScannedPhoto } from './scan.types';
+
+/** A group with two or more members in the library, of which at least one is undecided. */
+export interface UnresolvedGroup extends Pick<ScannedGroup, 'id' | 'kind'> {
+  /** The best shot, then the others oldest first, each with its stored decision. */
+  members: ItemChoice[];
+  suggestion: BestShotSuggestion<MediaItem>;
+}
+
+interface MemoizedGroup {
+  photos: ScannedPhoto[];
+  choices: (Choice | null)[];
+  group: UnresolvedGroup | null;
+}
+
+/** Keyed by a group's newest item, which keeps its identity when the library is listed or regrouped again. */
+const memoizedGroups = new WeakMap<MediaItem, MemoizedGroup>();
+
+function arePhotosIdentical(left: ScannedPhoto[], right: ScannedPhoto[]): boolean {
+  return (
+    left.length === right.length &&
+    left.every(({ item, features }, index) => item === right[index].item && features === right[index].features)
+  );
+}
+
+function createGroup(
+  { id, kind }: ScannedGroup,
+  photos: ScannedPhoto[],
+  getChoice: ChoiceLookup,
+): UnresolvedGroup | null {
+  const suggestion = suggestBestShot(photos, getChoice);
+  if (!suggestion) return null;
+  const otherItems = photos.map((photo) => photo.item).filter((item) => item !== suggestion.bestShot);
+  const items = [suggestion.bestShot, ...otherItems.sort(compareOldestFirst)];
+  return { id, kind, suggestion, members: items.map((item) => ({ item, choice: getChoice(item) })) };
+}
+
+/**
+ * Applies the current library and decisions to `groups`. A group is resolved by its members' decisions alone, so it
+ * stays resolved after a relaunch and returns on Undo. An unchanged group keeps its identity.
+ */
+export function getUnresolvedGroups(
+  groups: ScannedGroup[],
+  index: LibraryIndex,
+  getChoice: ChoiceLookup,
+): UnresolvedGroup[] {
+  const unresolvedGroups: UnresolvedGroup[] = [];
+  for (const group of groups) {
+    const photos = resolveListedItems(index, [...group.members]);
+    const choices = photos.map((photo) => getChoice(photo.item));
+    if (photos.length < 2 || !choices.includes(null)) continue;
+
+    let memoized = memoizedGroups.get(photos[0].item);
+    if (!memoized || !arePhotosIdentical(memoized.photos, photos) || !areArraysIdentical(memoized.choices, choices)) {
+      memoized = { photos, choices, group: createGroup(group, photos, getChoice) };
+      memoizedGroups.set(photos[0].item, memoized);
+    }
+    if (memoized.group) unresolvedGroups.push(memoized.group);
+  }
+  return unresolvedGroups;
+}
