@@ -11,6 +11,10 @@ const COMPACTED_FILE_ENTRY_COUNT = 1000;
 const SPARSE_FILE_ENTRY_COUNT = COMPACTED_FILE_ENTRY_COUNT / 2;
 const MAX_SPARSE_FILE_COUNT = 8;
 
+function isEntryCurrent(entry: CacheEntry<unknown>, item: MediaItem): boolean {
+  return entry.modificationTime === item.modificationTime && entry.fingerprint === item.fingerprint;
+}
+
 /** One derived value for each asset, saved as one file for each batch. A file error only costs a recomputation. */
 export class AssetCache<Value> {
   private readonly entriesByAssetId = new Map<string, CacheEntry<Value>>();
@@ -24,7 +28,7 @@ export class AssetCache<Value> {
   /** Returns undefined if `item` is not cached or has changed since. */
   getValue(item: MediaItem): Value | undefined {
     const entry = this.entriesByAssetId.get(item.id);
-    return entry?.modificationTime === item.modificationTime ? entry.value : undefined;
+    return entry && isEntryCurrent(entry, item) ? entry.value : undefined;
   }
 
   /** Loads the saved values that are current for `itemsById`, and merges sparse files. Never rejects. */
@@ -53,7 +57,7 @@ export class AssetCache<Value> {
   }
 
   private addEntry(item: MediaItem, value: Value): CacheEntry<Value> {
-    const entry = { assetId: item.id, modificationTime: item.modificationTime, value };
+    const entry = { assetId: item.id, fingerprint: item.fingerprint, modificationTime: item.modificationTime, value };
     this.entriesByAssetId.set(item.id, entry);
     return entry;
   }
@@ -63,7 +67,7 @@ export class AssetCache<Value> {
     try {
       for (const entry of decodeCacheFile(await this.cache.readFile(this.cacheName, fileName), this.format)) {
         const item = itemsById.get(entry.assetId);
-        if (item?.modificationTime === entry.modificationTime) currentEntries.push(this.addEntry(item, entry.value));
+        if (item && isEntryCurrent(entry, item)) currentEntries.push(this.addEntry(item, entry.value));
       }
     } catch (error) {
       logError(`Discarding file "${fileName}" of cache "${this.cacheName}"`, error);

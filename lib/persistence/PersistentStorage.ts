@@ -8,6 +8,7 @@ export type ScheduledWrite = [key: string, serializeValue: () => string];
 /** The key-value store behind a serial write queue that retries failed writes and never overwrites unread data. */
 export class PersistentStorage {
   private readonly unreadableKeys = new Set<string>();
+  private readonly activeReads = new Map<string, Promise<string | null>>();
   private pendingWrites = new Map<string, () => string>();
   private lastAttempt = Promise.resolve();
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -17,9 +18,12 @@ export class PersistentStorage {
     private readonly onWriteSettled: (hasFailed: boolean) => void,
   ) {}
 
+  /** Overlapping reads of one key share their result, so that none can fail after another has succeeded. */
   async readValue(key: string): Promise<string | null> {
     try {
-      const value = await this.keyValue.getValue(key);
+      const read = this.activeReads.get(key) ?? this.keyValue.getValue(key);
+      this.activeReads.set(key, read);
+      const value = await read;
       // After a read error, iOS reports the key as absent until the next launch.
       if (value === null && this.unreadableKeys.has(key)) throw new Error(`Key "${key}" is null after a failed read`);
       this.unreadableKeys.delete(key);
@@ -27,6 +31,8 @@ export class PersistentStorage {
     } catch (error) {
       this.unreadableKeys.add(key);
       throw error;
+    } finally {
+      this.activeReads.delete(key);
     }
   }
 
@@ -46,8 +52,10 @@ export class PersistentStorage {
   }
 
   private async attemptPendingWrites(): Promise<void> {
+    if (this.pendingWrites.size === 0) return;
     // On iOS a write to any key saves the manifest, which would make the loss of an unreadable key permanent.
-    if (this.pendingWrites.size === 0 || this.unreadableKeys.size > 0) return;
+    while (this.activeReads.size > 0) await Promise.allSettled([...this.activeReads.values()]);
+    if (this.unreadableKeys.size > 0) return;
     this.cancelRetry();
     const writes = [...this.pendingWrites];
     this.pendingWrites.clear();

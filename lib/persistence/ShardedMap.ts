@@ -1,3 +1,4 @@
+import { createSerialTask } from '@/utils/async';
 import { hashString } from '@/utils/hash';
 import { parseJson } from '@/utils/json';
 import type { PersistentStorage } from './PersistentStorage';
@@ -31,7 +32,7 @@ export class ShardedMap<Value> {
   }
 
   /** Rejects if a shard cannot be read, and may then be called again. Invalid entries are reported and dropped. */
-  async loadEntries(): Promise<void> {
+  readonly loadEntries = createSerialTask(async () => {
     if (this.isLoaded) return;
     // Every read must end first: a late one would overwrite changes made after a successful retry.
     const results = await Promise.allSettled(this.shardKeys.map((_, shardIndex) => this.loadShard(shardIndex)));
@@ -42,7 +43,7 @@ export class ShardedMap<Value> {
       this.onCorruptData();
       this.saveShards(this.corruptShardIndexes);
     }
-  }
+  });
 
   /** Applies `changes` in memory and schedules one write for each affected shard. A null value deletes its key. */
   setEntries(changes: [key: string, value: Value | null][]): void {

@@ -11,7 +11,8 @@ export interface CacheValueFormat<Value> {
 
 export interface CacheEntry<Value> {
   assetId: string;
-  /** The modification time of the asset when `value` was read. */
+  /** `fingerprint` and `modificationTime` are those of the asset when `value` was read. */
+  fingerprint: string | null;
   modificationTime: number | null;
   value: Value;
 }
@@ -19,6 +20,7 @@ export interface CacheEntry<Value> {
 interface CacheFileIndex {
   version: number;
   assetIds: string[];
+  fingerprints: (string | null)[];
   modificationTimes: (number | null)[];
 }
 
@@ -26,6 +28,7 @@ export function encodeCacheFile<Value>(entries: CacheEntry<Value>[], format: Cac
   const fileIndex: CacheFileIndex = {
     version: format.version,
     assetIds: entries.map((entry) => entry.assetId),
+    fingerprints: entries.map((entry) => entry.fingerprint),
     modificationTimes: entries.map((entry) => entry.modificationTime),
   };
   const indexBytes = new TextEncoder().encode(JSON.stringify(fileIndex));
@@ -43,12 +46,13 @@ export function decodeCacheFile<Value>(bytes: Uint8Array, format: CacheValueForm
   const trailerOffset = bytes.length - TRAILER_BYTE_COUNT;
   const indexOffset = trailerOffset - file.getUint32(trailerOffset);
   const indexText = new TextDecoder().decode(bytes.subarray(indexOffset, trailerOffset));
-  const { version, assetIds, modificationTimes } = JSON.parse(indexText) as CacheFileIndex;
+  const { version, assetIds, fingerprints, modificationTimes } = JSON.parse(indexText) as CacheFileIndex;
   if (version !== format.version || indexOffset !== assetIds.length * format.valueByteCount) {
     throw new Error(`Cache file of version ${version} and ${bytes.length} bytes is not in format ${format.version}`);
   }
   return assetIds.map((assetId, index) => ({
     assetId,
+    fingerprint: fingerprints[index],
     modificationTime: modificationTimes[index],
     value: format.decodeValue(file, index * format.valueByteCount),
   }));
