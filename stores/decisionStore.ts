@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { MAX_UNDO_STEP_COUNT } from '@/constants/limits';
 import { DecisionTally } from '@/lib/decisions/DecisionTally';
-import { getPruningChanges } from '@/lib/decisions/pruning';
+import { getPruningChanges, getRelistingChanges } from '@/lib/decisions/pruning';
 import { resolveListedItems, type Month } from '@/lib/library/libraryIndex';
 import type { ShardedMap } from '@/lib/persistence/ShardedMap';
 import type {
@@ -67,9 +67,10 @@ export function createDecisionStore(decisionMap: ShardedMap<Decision>, librarySt
     };
   }
 
-  /** Saves those of `choices` that change a listed item, and returns what changed. */
+  /** Saves those of `choices` that change a listed item, and returns what changed. An item's last choice counts. */
   function applyChoices(choices: ItemChoice[]): UndoEntry[] {
-    const entries = resolveListedItems(getIndex(), choices)
+    const choicesById = new Map(resolveListedItems(getIndex(), choices).map((entry) => [entry.item.id, entry]));
+    const entries = [...choicesById.values()]
       .map(({ item, choice }) => ({ item, previousChoice: getChoice(item), newChoice: choice }))
       .filter((entry) => entry.previousChoice !== entry.newChoice);
     const decidedAt = Date.now();
@@ -86,6 +87,7 @@ export function createDecisionStore(decisionMap: ShardedMap<Decision>, librarySt
   return createStore((set, get) => {
     /** Recounts the listed items and drops undo entries for all others. */
     function synchronizeWithLibrary(): void {
+      decisionMap.setEntries(getRelistingChanges(decisionsByAssetId, getIndex().itemsById));
       tally = new DecisionTally(getIndex().items, getChoice);
       const undoStack = get()
         .undoStack.map((step) => ({ ...step, entries: resolveListedItems(getIndex(), step.entries) }))

@@ -39,6 +39,8 @@ export function createDeckStore(
   let deckItems: MediaItem[] = [];
   let deckDecisions: DecisionReader | null = null;
 
+  const hasCurrentDecisions = () => decisionStore.getState().decisions === deckDecisions;
+
   function buildDeck(pinnedCards: ItemChoice[]): Deck {
     const { decisions } = decisionStore.getState();
     deckDecisions = decisions;
@@ -56,7 +58,7 @@ export function createDeckStore(
 
     setItems(items) {
       const { deck } = get();
-      if (deck && items === deckItems && decisionStore.getState().decisions === deckDecisions) return;
+      if (deck && items === deckItems && hasCurrentDecisions()) return;
       deckItems = items;
       set({ deck: buildDeck(deck ? getPinnedCards(deck) : []) });
     },
@@ -67,9 +69,11 @@ export function createDeckStore(
 
     decideItem(item, choice) {
       const { deck, collection } = get();
-      if (!deck || getTopCard(deck)?.item.id !== item.id) return false;
+      const topItem = getTopCard(deck)?.item;
+      if (!deck || topItem?.id !== item.id || topItem.fingerprint !== item.fingerprint) return false;
+      const hadCurrentDecisions = hasCurrentDecisions();
       decisionStore.getState().recordDecisions([{ item, choice }], collection);
-      deckDecisions = decisionStore.getState().decisions;
+      if (hadCurrentDecisions) deckDecisions = decisionStore.getState().decisions;
       set({ deck: advanceDeck(deck, choice), transition: { kind: 'exit', item, choice }, settledId: null });
       return true;
     },

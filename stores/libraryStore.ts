@@ -44,6 +44,7 @@ export function createLibraryStore(mediaLibrary: MediaLibraryService, accessStor
   /** Incremented to discard the result of a listing in progress. */
   let generation = 0;
   let suspensionCount = 0;
+  let isListing = false;
 
   return createStore((set, get) => {
     async function listLibrary(): Promise<void> {
@@ -57,6 +58,7 @@ export function createLibraryStore(mediaLibrary: MediaLibraryService, accessStor
         set({ index, status, isListedWithFullAccess: accessState === 'full' });
       }
 
+      isListing = true;
       set({ hasFailed: false });
       try {
         if (get().status === 'loading') {
@@ -67,6 +69,8 @@ export function createLibraryStore(mediaLibrary: MediaLibraryService, accessStor
       } catch (error) {
         logError('Listing the library failed', error);
         if (generation === startGeneration) set({ hasFailed: true });
+      } finally {
+        isListing = false;
       }
     }
 
@@ -81,6 +85,8 @@ export function createLibraryStore(mediaLibrary: MediaLibraryService, accessStor
 
       updateItems(assets) {
         set({ index: updateIndexItems(get().index, assets, Date.now()) });
+        // A listing in progress may have read these assets before they changed.
+        if (isListing) void get().loadLibrary();
       },
 
       removeItems(assetIds) {

@@ -2,29 +2,47 @@ import { MAX_IMMEDIATE_PRUNE_COUNT, PRUNE_GRACE_PERIOD_MS } from '@/constants/li
 import type { Decision } from '@/types/decision.types';
 import type { MediaItem } from '@/types/media.types';
 
+/** A null decision deletes its entry. */
+type DecisionChange = [assetId: string, decision: Decision | null];
+
 /**
- * Returns the changes that prune decisions for assets that no longer exist; a null decision deletes its entry.
+ * Returns the changes that prune decisions for assets that no longer exist.
  * `itemsById` must come from a complete listing under full access.
  */
 export function getPruningChanges(
   decisions: ReadonlyMap<string, Decision>,
   itemsById: ReadonlyMap<string, MediaItem>,
   now: number,
-): [assetId: string, decision: Decision | null][] {
+): DecisionChange[] {
   if (itemsById.size === 0) return [];
 
-  const changes: [string, Decision | null][] = [];
   const missingEntries: [string, Decision][] = [];
   decisions.forEach((decision, assetId) => {
     if (!itemsById.has(assetId)) missingEntries.push([assetId, decision]);
-    else if (decision.missingSince !== null) changes.push([assetId, { ...decision, missingSince: null }]);
   });
 
   const needsGracePeriod = missingEntries.length > MAX_IMMEDIATE_PRUNE_COUNT;
+  const changes: DecisionChange[] = [];
   for (const [assetId, decision] of missingEntries) {
-    if (!needsGracePeriod) changes.push([assetId, null]);
-    else if (decision.missingSince === null) changes.push([assetId, { ...decision, missingSince: now }]);
-    else if (now - decision.missingSince >= PRUNE_GRACE_PERIOD_MS) changes.push([assetId, null]);
+    if (decision.missingSince === null) {
+      changes.push([assetId, needsGracePeriod ? { ...decision, missingSince: now } : null]);
+    } else if (now - decision.missingSince >= PRUNE_GRACE_PERIOD_MS) {
+      changes.push([assetId, null]);
+    }
   }
+  return changes;
+}
+
+/** Returns the changes that end the grace period of the decisions whose assets are listed again. */
+export function getRelistingChanges(
+  decisions: ReadonlyMap<string, Decision>,
+  itemsById: ReadonlyMap<string, MediaItem>,
+): DecisionChange[] {
+  const changes: DecisionChange[] = [];
+  decisions.forEach((decision, assetId) => {
+    if (decision.missingSince !== null && itemsById.has(assetId)) {
+      changes.push([assetId, { ...decision, missingSince: null }]);
+    }
+  });
   return changes;
 }
