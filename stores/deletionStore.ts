@@ -1,6 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { deleteInBatches, deleteInSmallerBatches, type DeletionResult } from '@/lib/deletion/deleteInBatches';
-import { refreshRecord } from '@/lib/deletion/deletionRecords';
+import {
+  deleteInBatches,
+  deleteInSmallerBatches,
+  type DeletionResult,
+  type DeletionStatus,
+} from '@/lib/deletion/deleteInBatches';
+import { getDeduplicationChanges, refreshRecord, type RecordChange } from '@/lib/deletion/deletionRecords';
+import { findRemovedAssets, omitReassignedItems } from '@/lib/deletion/libraryChecks';
 import { isAccessGranted } from '@/lib/library/access';
 import { findItem } from '@/lib/library/libraryIndex';
 import { getItemIds } from '@/lib/library/mediaItems';
@@ -39,12 +45,17 @@ interface Dependencies {
   sizeStore: SizeStore;
 }
 
+function reportFailedCheck(error: unknown): DeletionResult {
+  logError('Checking the library for a deletion failed', error);
+  return { status: 'unverified', removedCount: 0, failedItems: [] };
+}
+
 export function createDeletionStore(dependencies: Dependencies): DeletionStore {
   const { services, storage, recordMap, libraryStore, decisionStore, sizeStore } = dependencies;
   const { access, mediaLibrary } = services;
 
-  function isAside(item: MediaItem): boolean {
-    const listedItem = findItem(libraryStore.getState().index, item.id, item.fingerprint);
+  function isAside(assetId: string, fingerprint: string | null): boolean {
+    const listedItem = findItem(libraryStore.getState().index, assetId, fingerprint);
     return listedItem !== undefined && decisionStore.getState().decisions.getChoice(listedItem) === 'aside';
   }
 
@@ -55,7 +66,7 @@ export function createDeletionStore(dependencies: Dependencies): DeletionStore {
     const existingIds = new Set(await mediaLibrary.getExistingAssetIds(getItemIds(items)));
     const { getByteCount } = sizeStore.getState().sizes;
     const assets = items
-      .filter((item) => existingIds.has(item.id) && isAside(item))
+      .filter((item) => existingIds.has(item.id) && isAside(item.id, item.fingerprint))
       .map((item) => ({ assetId: item.id, fingerprint: item.fingerprint, byteCount: getByteCount(item) }));
     return { status: 'pending', deletedAt: Date.now(), accessState, assets, expiredTotal: null };
   }
@@ -65,47 +76,50 @@ export function createDeletionStore(dependencies: Dependencies): DeletionStore {
       set({ records: [...recordMap.entries.values()].filter((record) => record.status === 'completed') });
     }
 
+    function updateRecords(changes: RecordChange[]): void {
+      if (changes.length === 0) return;
+      recordMap.setEntries(changes);
+      publishRecords();
+    }
+
     /** Clears the decisions of the assets of `record` that are gone, and returns their ids. */
     async function completeRecord(recordId: string, record: DeletionRecord): Promise<Set<string>> {
-      const existingIds = new Set(await mediaLibrary.getExistingAssetIds(record.assets.map((asset) => asset.assetId)));
-      const { state: accessState } = await access.getAccess();
-      if (accessState !== record.accessState && accessState !== 'full') {
-        throw new Error(`accessState changed from "${record.accessState}" to "${accessState}"`);
-      }
-      const assets = record.assets.filter((asset) => !existingIds.has(asset.assetId));
+      const assets = await findRemovedAssets(services, record);
       const removedIds = assets.map((asset) => asset.assetId);
       decisionStore.getState().removeDeletedAssets(removedIds);
-      // The record stays pending until the decisions are saved, so that a launch after a kill repeats this step.
+      // The decisions are written while the record is pending, so that a launch after a kill repeats this step.
       await storage.flushWrites();
-      recordMap.setEntries([[recordId, assets.length > 0 ? { ...record, status: 'completed', assets } : null]]);
-      publishRecords();
+      updateRecords([[recordId, assets.length > 0 ? { ...record, status: 'completed', assets } : null]]);
       return new Set(removedIds);
     }
 
-    async function deleteBatch(items: MediaItem[]): Promise<DeletionResult> {
-      const record = await createPendingRecord(items).catch((error) => logError('Preparing a deletion failed', error));
-      if (!record) return { status: 'failed', removedCount: 0, failedItems: items };
-      if (record.assets.length === 0) return { status: 'confirmed', removedCount: 0, failedItems: [] };
-
+    /** Rejects if the library cannot be checked. */
+    async function trashBatch(items: MediaItem[]): Promise<DeletionResult> {
+      const record = await createPendingRecord(items);
       const recordId = createUniqueId();
       recordMap.setEntries([[recordId, record]]);
       await storage.flushWrites();
 
-      // A choice can change during any await, so it is checked again in the task that opens the prompt.
-      const recordedIds = new Set(record.assets.map((asset) => asset.assetId));
-      const promptedItems = items.filter((item) => recordedIds.has(item.id) && isAside(item));
-      const promptResult = await mediaLibrary
-        .trashAssets(getItemIds(promptedItems))
-        .catch((error) => logError(`Trashing ${promptedItems.length} assets failed`, error));
+      function discardRecord(status: DeletionStatus): DeletionResult {
+        recordMap.setEntries([[recordId, null]]);
+        return { status, removedCount: 0, failedItems: [] };
+      }
 
-      const removedIds = await completeRecord(recordId, record).catch((error) =>
-        logError('Verifying a deletion failed', error),
-      );
-      if (!removedIds) return { status: 'unverified', removedCount: 0, failedItems: [] };
-      if (promptResult === 'cancelled') return { status: 'cancelled', removedCount: removedIds.size, failedItems: [] };
-      const failedItems = promptedItems.filter((item) => !removedIds.has(item.id));
+      // A choice can change during any await, so it is checked again in the task that opens the prompt.
+      const assets = record.assets.filter((asset) => isAside(asset.assetId, asset.fingerprint));
+      if (assets.length === 0) return discardRecord('confirmed');
+      const promptedIds = new Set(assets.map((asset) => asset.assetId));
+      const promptResult = await mediaLibrary
+        .trashAssets([...promptedIds])
+        .catch((error) => logError(`Trashing ${assets.length} assets failed`, error));
+      if (promptResult === 'cancelled') return discardRecord('cancelled');
+
+      const removedIds = await completeRecord(recordId, { ...record, assets });
+      const failedItems = items.filter((item) => promptedIds.has(item.id) && !removedIds.has(item.id));
       return { status: failedItems.length > 0 ? 'failed' : 'confirmed', removedCount: removedIds.size, failedItems };
     }
+
+    const deleteBatch = (items: MediaItem[]) => trashBatch(items).catch(reportFailedCheck);
 
     return {
       records: [],
@@ -119,9 +133,14 @@ export function createDeletionStore(dependencies: Dependencies): DeletionStore {
       async deleteItems(items, batching) {
         if (get().isDeleting) return null;
         const deleteAll = batching === 'standard' ? deleteInBatches : deleteInSmallerBatches;
+        const { runWithoutReloads } = libraryStore.getState();
         set({ isDeleting: true });
         try {
-          return await libraryStore.getState().runWithoutReloads(() => deleteAll(items, deleteBatch));
+          return await runWithoutReloads(async () =>
+            deleteAll(await omitReassignedItems(services, items), deleteBatch),
+          );
+        } catch (error) {
+          return reportFailedCheck(error);
         } finally {
           set({ isDeleting: false });
         }
@@ -133,17 +152,16 @@ export function createDeletionStore(dependencies: Dependencies): DeletionStore {
         for (const [recordId, record] of pendingEntries) {
           await completeRecord(recordId, record).catch((error) => logError(`Record ${recordId} stays pending`, error));
         }
+        updateRecords(getDeduplicationChanges(recordMap.entries));
       },
 
       refreshRecords() {
-        const changes: [string, DeletionRecord | null][] = [];
+        const changes: RecordChange[] = [];
         for (const [recordId, record] of recordMap.entries) {
           const refreshedRecord = refreshRecord(record, libraryStore.getState().index, Date.now());
           if (refreshedRecord !== record) changes.push([recordId, refreshedRecord]);
         }
-        if (changes.length === 0) return;
-        recordMap.setEntries(changes);
-        publishRecords();
+        updateRecords(changes);
       },
     };
   });

@@ -15,7 +15,7 @@ export type TrashAction = 'restore' | 'deletePermanently';
 export interface TrashActionResult {
   /** The assets that the action is verified to have restored or deleted. */
   changedAssets: TrashedAsset[];
-  /** How many assets are still in the trash after a confirmed prompt. */
+  /** How many assets are still in the trash after a confirmed prompt, or were left by an error. */
   failedCount: number;
 }
 
@@ -25,7 +25,10 @@ export interface TrashStoreState {
   hasFailed: boolean;
   /** Never rejects. */
   loadTrash(): Promise<void>;
-  /** Applies `action` to those of `assetIds` that this app trashed and that are still in the trash. */
+  /**
+   * Applies `action` to those of `assetIds` that this app trashed and that are still in the trash. Rejects only if an
+   * error occurs before any asset is known to have changed.
+   */
   applyTrashAction(action: TrashAction, assetIds: string[]): Promise<TrashActionResult>;
 }
 
@@ -94,6 +97,10 @@ export function createTrashStore({ services, deletionStore, deviceStore, library
             result.failedCount += batchResult.failedCount;
           }
           return result;
+        } catch (error) {
+          if (result.changedAssets.length === 0) throw error;
+          logError(`Trash action "${action}" failed after ${result.changedAssets.length} assets`, error);
+          return { ...result, failedCount: assetIds.length - result.changedAssets.length };
         } finally {
           deviceStore.getState().refreshDeviceState();
           void libraryStore.getState().loadLibrary();

@@ -2,7 +2,7 @@ import { DELETION_BATCH_SIZE } from '@/constants/limits';
 import type { MediaItem } from '@/types/media.types';
 import { splitIntoBatches } from '@/utils/arrays';
 
-/** `unverified`: the library could not be checked after the prompt, so the batch's record stays pending. */
+/** `unverified`: the library could not be checked, before or after the prompt. After it, the record stays pending. */
 export type DeletionStatus = 'confirmed' | 'cancelled' | 'failed' | 'unverified';
 
 export interface DeletionResult {
