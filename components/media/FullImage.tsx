@@ -1,0 +1,61 @@
+import { StyleSheet, View } from 'react-native';
+import type { SingleGesture } from 'react-native-gesture-handler';
+import { useItemLabel } from '@/hooks/useItemLabel';
+import { useItemMedia } from '@/hooks/useItemMedia';
+import type { ZoomState } from '@/hooks/useZoomState';
+import type { MediaItem } from '@/types/media.types';
+import AssetImage from './AssetImage';
+import ItemImage from './ItemImage';
+import MediaControls from './MediaControls';
+import ScaledLayout from './ScaledLayout';
+import ZoomableView from './ZoomableView';
+
+interface FullImageProps {
+  item: MediaItem;
+  /** Images that receive the same state zoom and pan together. */
+  zoom: ZoomState;
+  /** When false, the zoomed image extends beyond the parent. */
+  isClipped?: boolean;
+  competingGestures?: SingleGesture[];
+}
+
+function FullImageContent({ item, zoom, isClipped = true, competingGestures }: FullImageProps) {
+  const media = useItemMedia(item);
+  const label = useItemLabel(item);
+  // The large bitmap exists only during a zoom.
+  const hasDetail = zoom.isZoomed && item.mediaType === 'photo' && media.imageLoad.state === 'ready';
+
+  return (
+    <View style={[styles.container, isClipped && styles.clipped]}>
+      <ZoomableView
+        testID={`zoom-${item.id}`}
+        zoom={zoom}
+        sourceSize={item}
+        label={label}
+        competingGestures={competingGestures}
+      >
+        {(detailScale) => (
+          <>
+            <ItemImage media={media} />
+            {hasDetail && (
+              <ScaledLayout layoutScale={detailScale}>
+                <AssetImage testID="detail-image" assetId={item.id} contentFit="contain" cachePolicy="none" />
+              </ScaledLayout>
+            )}
+          </>
+        )}
+      </ZoomableView>
+      <MediaControls media={media} />
+    </View>
+  );
+}
+
+/** Fills its parent with one zoomable item and its load states. It includes its own `ZoomableView`. */
+export default function FullImage(props: FullImageProps) {
+  return <FullImageContent key={props.item.id} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  clipped: { overflow: 'hidden' },
+});

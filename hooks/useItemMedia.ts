@@ -1,0 +1,15 @@
+import { IMAGE_STALL_TIMEOUT_MS } from '@/constants/media';
+import type { MediaItem } from '@/types/media.types';
+import { useIsLocal } from './mediaContentHooks';
+import { useMediaLoad } from './useMediaLoad';
+
+export type ItemMedia = ReturnType<typeof useItemMedia>;
+
+/** The image of one item. The calling component must be keyed by `item.id`. */
+export function useItemMedia(item: MediaItem) {
+  const isLocal = useIsLocal(item.id);
+  // A request for the poster of a cloud video is allowed to download it, so its local thumbnail stands in.
+  const isImageEnabled = item.mediaType === 'photo' || isLocal === true;
+  const imageLoad = useMediaLoad({ isEnabled: isImageEnabled, isLocal, timeoutMs: IMAGE_STALL_TIMEOUT_MS });
+  return { item, isImageEnabled, imageLoad };
+}
