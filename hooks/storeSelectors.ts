@@ -12,6 +12,7 @@ export const useAccessStore = createSelectorHook((stores) => stores.accessStore)
 export const useDecisionStore = createSelectorHook((stores) => stores.decisionStore);
 export const useDeletionStore = createSelectorHook((stores) => stores.deletionStore);
 export const useDeviceStore = createSelectorHook((stores) => stores.deviceStore);
+export const useFavoriteStore = createSelectorHook((stores) => stores.favoriteStore);
 export const useLibraryStore = createSelectorHook((stores) => stores.libraryStore);
 export const useMarkStore = createSelectorHook((stores) => stores.markStore);
 export const usePersistenceStore = createSelectorHook((stores) => stores.persistenceStore);

@@ -7,6 +7,7 @@ import { createAccessStore } from './accessStore';
 import { createDecisionStore } from './decisionStore';
 import { createDeletionStore } from './deletionStore';
 import { createDeviceStore } from './deviceStore';
+import { createFavoriteStore } from './favoriteStore';
 import { createLibraryStore } from './libraryStore';
 import { createMarkStore } from './markStore';
 import { createPersistenceStore } from './persistenceStore';
@@ -33,6 +34,7 @@ export function createStores(services: Services) {
   const accessStore = createAccessStore(services.access);
   const libraryStore = createLibraryStore(services.mediaLibrary, accessStore);
   const decisionStore = createDecisionStore(decisionMap, libraryStore);
+  const favoriteStore = createFavoriteStore(services.mediaLibrary, libraryStore);
   const sizeStore = createSizeStore(services, libraryStore);
   const deletionStore = createDeletionStore({ services, storage, recordMap, libraryStore, decisionStore, sizeStore });
   const trashStore = createTrashStore({ services, deletionStore, deviceStore, libraryStore });
@@ -48,6 +50,7 @@ export function createStores(services: Services) {
     accessStore,
     libraryStore,
     decisionStore,
+    favoriteStore,
     sizeStore,
     deletionStore,
     trashStore,
