@@ -1,5 +1,7 @@
 import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import BlurryTile from '@/components/similar/BlurryTile';
+import SimilarTile from '@/components/similar/SimilarTile';
 import { RANDOM_COLLECTION_SIZE } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
@@ -72,7 +74,9 @@ function CollectionTiles() {
       {isReady ? (
         <>
           <QueryTile kind="largest" />
+          <SimilarTile />
           <QueryTile kind="screenshots" />
+          <BlurryTile />
           <QueryTile kind="onThisDay" />
           <RandomTile />
         </>

@@ -1,9 +1,9 @@
-import type { Choice, ItemChoice } from '@/types/decision.types';
+import type { Choice, ChoiceCounts } from '@/types/decision.types';
 import type { MediaItem } from '@/types/media.types';
-import type { UnresolvedGroup } from './unresolvedGroups';
+import type { GroupMember, UnresolvedGroup } from './unresolvedGroups';
 
-/** A group member with the choice that applying the group would record. `choice` is its stored decision. */
-export interface MarkedMember extends ItemChoice {
+export interface MarkedMember extends GroupMember {
+  /** The choice that applying the group records. */
   mark: Choice;
 }
 
@@ -11,24 +11,25 @@ export interface MarkedMember extends ItemChoice {
 export type MarkOverrides = ReadonlyMap<string, MarkedMember>;
 
 /** An override lapses when its item gets another decision, or when its id passes to another file. */
-function getMark(group: UnresolvedGroup, { item, choice }: ItemChoice, overrides: MarkOverrides): Choice {
+function getMark({ item, choice, suggestedMark }: GroupMember, overrides: MarkOverrides): Choice {
   const override = overrides.get(item.id);
-  if (override?.choice === choice && override.item.fingerprint === item.fingerprint) return override.mark;
-  return group.suggestion.marks.get(item.id) ?? 'keep';
+  return override?.choice === choice && override.item.fingerprint === item.fingerprint ? override.mark : suggestedMark;
 }
 
 export function getMarkedMembers(group: UnresolvedGroup, overrides: MarkOverrides): MarkedMember[] {
-  return group.members.map((member) => ({ ...member, mark: getMark(group, member, overrides) }));
+  return group.members.map((member) => ({ ...member, mark: getMark(member, overrides) }));
 }
 
 export function getItemsMarkedAside(groups: UnresolvedGroup[], overrides: MarkOverrides): MediaItem[] {
-  const items: MediaItem[] = [];
-  for (const group of groups) {
-    for (const member of group.members) {
-      if (getMark(group, member, overrides) === 'aside') items.push(member.item);
-    }
-  }
-  return items;
+  return groups
+    .flatMap((group) => group.members)
+    .filter((member) => getMark(member, overrides) === 'aside')
+    .map((member) => member.item);
+}
+
+export function countMarks(members: MarkedMember[]): ChoiceCounts {
+  const keepCount = members.filter((member) => member.mark === 'keep').length;
+  return { keepCount, asideCount: members.length - keepCount };
 }
 
 /** Inverts the mark of `assetId`. It also pins the group's other keep marks, so that a new suggestion leaves them. */

@@ -1,16 +1,26 @@
 import { resolveListedItems, type LibraryIndex } from '@/lib/library/libraryIndex';
 import { compareOldestFirst } from '@/lib/library/mediaItems';
-import { suggestBestShot, type BestShotSuggestion } from '@/lib/similarity';
+import { suggestBestShot, type BestShotReason } from '@/lib/similarity';
 import type { Choice, ChoiceLookup, ItemChoice } from '@/types/decision.types';
 import type { MediaItem } from '@/types/media.types';
 import { areArraysIdentical } from '@/utils/arrays';
 import type { ScannedGroup, ScannedPhoto } from './scan.types';
 
+/** `choice` is the stored decision. */
+export interface GroupMember extends ItemChoice {
+  /** The number by which the user knows the member, from 1. */
+  position: number;
+  suggestedMark: Choice;
+  /** Null for every member but the best shot. */
+  bestShotReason: BestShotReason | null;
+}
+
 /** A group with two or more members in the library, of which at least one is undecided. */
 export interface UnresolvedGroup extends Pick<ScannedGroup, 'id' | 'kind'> {
-  /** The best shot, then the others oldest first, each with its stored decision. */
-  members: ItemChoice[];
-  suggestion: BestShotSuggestion<MediaItem>;
+  /** The creation time of the newest member. */
+  creationTime: number | null;
+  /** The best shot, then the others oldest first. */
+  members: GroupMember[];
 }
 
 interface MemoizedGroup {
@@ -38,7 +48,14 @@ function createGroup(
   if (!suggestion) return null;
   const otherItems = photos.map((photo) => photo.item).filter((item) => item !== suggestion.bestShot);
   const items = [suggestion.bestShot, ...otherItems.sort(compareOldestFirst)];
-  return { id, kind, suggestion, members: items.map((item) => ({ item, choice: getChoice(item) })) };
+  const members = items.map((item, index) => ({
+    item,
+    choice: getChoice(item),
+    position: index + 1,
+    suggestedMark: suggestion.marks.get(item.id) ?? 'keep',
+    bestShotReason: item === suggestion.bestShot ? suggestion.reason : null,
+  }));
+  return { id, kind, creationTime: photos[0].item.creationTime, members };
 }
 
 /**

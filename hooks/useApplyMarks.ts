@@ -1,0 +1,30 @@
+import { useCallback, useRef } from 'react';
+import { GROUP_APPLY_DEBOUNCE_MS } from '@/constants/scan';
+import { useLocalization } from '@/contexts';
+import { getItemMonthCollection } from '@/lib/collections/collectionItems';
+import { countMarks, type MarkedMember } from '@/lib/scan/marks';
+import { useBulkDecision } from './useBulkDecision';
+
+/** Returns a function that records the marks of one group's `members` as one undo step. */
+export function useApplyMarks(): (members: MarkedMember[]) => void {
+  const { formatMessage } = useLocalization();
+  const recordBulkDecision = useBulkDecision();
+  const lastApplyTime = useRef(-Infinity);
+
+  return useCallback(
+    (members) => {
+      if (performance.now() - lastApplyTime.current < GROUP_APPLY_DEBOUNCE_MS) return;
+      lastApplyTime.current = performance.now();
+
+      const { keepCount, asideCount } = countMarks(members);
+      recordBulkDecision(
+        members.map(({ item, mark }) => ({ item, choice: mark })),
+        getItemMonthCollection(members[0].item),
+        asideCount === 0
+          ? formatMessage('grid.keepToast', { count: keepCount })
+          : formatMessage('similar.appliedToast', { keepCount, asideCount }),
+      );
+    },
+    [formatMessage, recordBulkDecision],
+  );
+}

@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { getMarkedMembers } from '@/lib/scan/marks';
+import type { UnresolvedGroup } from '@/lib/scan/unresolvedGroups';
+import { useMarkStore } from './storeSelectors';
+import { useHaptics } from './useHaptics';
+
+export function useGroupMarks(group: UnresolvedGroup) {
+  const overrides = useMarkStore((state) => state.overrides);
+  const toggleMark = useMarkStore((state) => state.toggleMark);
+  const playHaptic = useHaptics();
+  const members = useMemo(() => getMarkedMembers(group, overrides), [group, overrides]);
+
+  return {
+    members,
+    toggleMark(assetId: string): void {
+      toggleMark(group, assetId);
+      playHaptic('selection');
+    },
+  };
+}

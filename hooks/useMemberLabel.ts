@@ -1,0 +1,15 @@
+import { useLocalization } from '@/contexts';
+import type { MarkedMember } from '@/lib/scan/marks';
+import { joinLabels } from '@/utils/text';
+import { useItemLabel } from './useItemLabel';
+
+/** Describes `member` for screen readers. Its position tells apart retakes from the same minute. */
+export function useMemberLabel({ item, mark, position, bestShotReason }: MarkedMember, totalCount: number): string {
+  const { formatMessage } = useLocalization();
+  return joinLabels(
+    formatMessage('similar.position', { position, totalCount }),
+    useItemLabel(item),
+    bestShotReason && formatMessage('similar.bestShot', { reason: formatMessage(`similar.reasons.${bestShotReason}`) }),
+    formatMessage(mark === 'keep' ? 'similar.markedKeep' : 'similar.markedAside'),
+  );
+}

@@ -1,0 +1,23 @@
+import { useMemo } from 'react';
+import { useLocalization, useStores } from '@/contexts';
+import { getItemsMarkedAside } from '@/lib/scan/marks';
+import { getUnresolvedGroups, type UnresolvedGroup } from '@/lib/scan/unresolvedGroups';
+import { useFocusedDecisions, useFocusedIndex, useFocusedSizes, useFocusedValue } from './focusedSelectors';
+
+/** Returns the similar groups that await a decision, newest first. */
+export function useUnresolvedGroups(): UnresolvedGroup[] {
+  const results = useFocusedValue(useStores().scanStore, 'results');
+  const index = useFocusedIndex();
+  const decisions = useFocusedDecisions();
+  const groups = useMemo(() => results.getGroups(), [results]);
+  return useMemo(() => getUnresolvedGroups(groups, index, decisions.getChoice), [groups, index, decisions]);
+}
+
+/** Formats the space of the members of `groups` that are marked aside. Null if none has a known size. */
+export function useMarkedAsideSize(groups: UnresolvedGroup[]): string | null {
+  const { formatFreeableSize } = useLocalization();
+  const overrides = useFocusedValue(useStores().markStore, 'overrides');
+  const sizes = useFocusedSizes();
+  const total = useMemo(() => sizes.getTotal(getItemsMarkedAside(groups, overrides)), [sizes, groups, overrides]);
+  return formatFreeableSize(total);
+}
