@@ -48,7 +48,7 @@ function isRenderedScreen(grayscale: Uint8Array): boolean {
 }
 
 /** Returns how far the tile's mean is from its maximum, as a fraction of its range, or null if it has no detail. */
-function measureInkCoverage(grayscale: Uint8Array, tileIndex: number): number | null {
+function measureInkCoverage(grayscale: Uint8Array, tileOrigin: number): number | null {
   let min = 255;
   let max = 0;
   let sum = 0;
@@ -56,7 +56,7 @@ function measureInkCoverage(grayscale: Uint8Array, tileIndex: number): number | 
   for (let position = 0; position < TILE_SIZE * TILE_SIZE; position += TILE_SAMPLE_STRIDE) {
     const x = position % TILE_SIZE;
     const y = (position - x) / TILE_SIZE;
-    const value = grayscale[tileIndex + y * IMAGE_SIZE + x];
+    const value = grayscale[tileOrigin + y * IMAGE_SIZE + x];
     if (value < min) min = value;
     if (value > max) max = value;
     sum += value;

@@ -11,8 +11,8 @@ interface CopyTolerance {
   maxLayoutDistance: number;
 }
 
-const SCENE_TOLERANCE: CopyTolerance = { maxCellDifference: 10, maxLayoutDistance: 0.22 };
-const DOCUMENT_TOLERANCE: CopyTolerance = { maxCellDifference: 4, maxLayoutDistance: 0.09 };
+const SCENE_TOLERANCE: CopyTolerance = { maxCellDifference: 16, maxLayoutDistance: 0.18 };
+const DOCUMENT_TOLERANCE: CopyTolerance = { maxCellDifference: 4, maxLayoutDistance: 0.18 };
 const MAX_COLOR_DISTANCE = 0.25;
 const MAX_ASPECT_RATIO_ERROR = 0.02;
 

@@ -7,21 +7,44 @@ const HASH_SIZE = 15;
 export const LAYOUT_ROW_COUNT = HASH_SIZE;
 const BITS_PER_CELL = 2;
 const BYTES_PER_ROW = 4;
-const ROW_BIT_COUNT = HASH_SIZE * BITS_PER_CELL;
-const HASH_BIT_COUNT = HASH_SIZE * ROW_BIT_COUNT;
+const HASH_BIT_COUNT = HASH_SIZE * HASH_SIZE * BITS_PER_CELL;
 
 /** A smaller luma difference gives a 0 bit, so that rounding noise does not decide the bits of a flat area. */
 const MIN_LUMA_STEP = 0.6;
 
-interface Shift {
-  x: number;
-  y: number;
+/** The bits that two hashes have in common when one is shifted against the other. */
+interface Overlap {
+  leftBitShift: number;
+  rightBitShift: number;
+  rowMask: number;
+  shiftY: number;
+  startY: number;
+  endY: number;
+  bitCount: number;
+  /** Gives chance agreement the same variance at every overlap, so that a large shift has no advantage. */
+  correlationDivisor: number;
+}
+
+function createOverlap(shiftX: number, shiftY: number): Overlap {
+  const rowBitCount = (HASH_SIZE - Math.abs(shiftX)) * BITS_PER_CELL;
+  const bitCount = (HASH_SIZE - Math.abs(shiftY)) * rowBitCount;
+  return {
+    leftBitShift: Math.max(0, shiftX) * BITS_PER_CELL,
+    rightBitShift: Math.max(0, -shiftX) * BITS_PER_CELL,
+    rowMask: (1 << rowBitCount) - 1,
+    shiftY,
+    startY: Math.max(0, -shiftY),
+    endY: HASH_SIZE - Math.max(0, shiftY),
+    bitCount,
+    correlationDivisor: Math.sqrt(bitCount * HASH_BIT_COUNT),
+  };
 }
 
 /** How the framing may move between retakes, in cells. Small shifts are the most likely, so they are tried first. */
-const RETAKE_SHIFTS: Shift[] = [0, -1, 1, -2, 2, -3, 3].flatMap((y) =>
-  [0, -1, 1, -2, 2, -3, 3, -4, 4].map((x) => ({ x, y })),
-);
+const SHIFTS_X = [0, -1, 1, -2, 2, -3, 3, -4, 4];
+const SHIFTS_Y = [0, -1, 1, -2, 2, -3, 3];
+const SHIFTED_OVERLAPS = SHIFTS_Y.flatMap((shiftY) => SHIFTS_X.map((shiftX) => createOverlap(shiftX, shiftY)));
+const FULL_OVERLAP = createOverlap(0, 0);
 
 /** Two bits for each cell: whether the cell to its right is brighter, and whether the cell below it is. */
 export function computeLayoutHash({ size, values }: LumaGrid): Uint8Array {
@@ -57,33 +80,23 @@ function countSetBits(bits: number): number {
 }
 
 /** The distance is 1 minus the correlation of the overlapping bits: 0 for equal hashes, about 1 for unrelated ones. */
-function doRowsMatch(leftRows: number[], rightRows: number[], shift: Shift, maxDistance: number): boolean {
-  const { x: shiftX, y: shiftY } = shift;
-  const leftShift = shiftX > 0 ? shiftX * BITS_PER_CELL : 0;
-  const rightShift = shiftX < 0 ? -shiftX * BITS_PER_CELL : 0;
-  const overlapWidth = ROW_BIT_COUNT - leftShift - rightShift;
-  const overlapMask = (1 << overlapWidth) - 1;
-  const startY = shiftY < 0 ? -shiftY : 0;
-  const endY = shiftY > 0 ? HASH_SIZE - shiftY : HASH_SIZE;
-
-  // The square root gives chance agreement the same variance at every overlap, so a large shift has no advantage.
-  const overlapBitCount = overlapWidth * (endY - startY);
-  const maxMismatchCount = (overlapBitCount - (1 - maxDistance) * Math.sqrt(overlapBitCount * HASH_BIT_COUNT)) / 2;
-
+function doRowsMatch(leftRows: number[], rightRows: number[], overlap: Overlap, maxDistance: number): boolean {
+  const { leftBitShift, rightBitShift, rowMask, shiftY, startY, endY } = overlap;
+  const maxMismatchCount = (overlap.bitCount - (1 - maxDistance) * overlap.correlationDivisor) / 2;
   let mismatchCount = 0;
   for (let y = startY; y < endY; y++) {
-    mismatchCount += countSetBits(((leftRows[y] >> leftShift) ^ (rightRows[y + shiftY] >> rightShift)) & overlapMask);
+    mismatchCount += countSetBits(((leftRows[y] >> leftBitShift) ^ (rightRows[y + shiftY] >> rightBitShift)) & rowMask);
     if (mismatchCount > maxMismatchCount) return false;
   }
   return true;
 }
 
 export function doLayoutsMatch(left: ImageFeatures, right: ImageFeatures, maxDistance: number): boolean {
-  return doRowsMatch(readLayoutRows(left), readLayoutRows(right), { x: 0, y: 0 }, maxDistance);
+  return doRowsMatch(readLayoutRows(left), readLayoutRows(right), FULL_OVERLAP, maxDistance);
 }
 
 export function doLayoutsMatchAtAnyShift(left: ImageFeatures, right: ImageFeatures, maxDistance: number): boolean {
   const leftRows = readLayoutRows(left);
   const rightRows = readLayoutRows(right);
-  return RETAKE_SHIFTS.some((shift) => doRowsMatch(leftRows, rightRows, shift, maxDistance));
+  return SHIFTED_OVERLAPS.some((overlap) => doRowsMatch(leftRows, rightRows, overlap, maxDistance));
 }
