@@ -8,19 +8,22 @@ import AssetImage from './AssetImage';
 import ItemImage from './ItemImage';
 import MediaControls from './MediaControls';
 import ScaledLayout from './ScaledLayout';
+import VideoSurface from './VideoSurface';
 import ZoomableView from './ZoomableView';
 
 interface FullImageProps {
   item: MediaItem;
   /** Images that receive the same state zoom and pan together. */
   zoom: ZoomState;
+  /** Lets a video or a Live Photo play. At most one item on a screen may be active. */
+  isActive?: boolean;
   /** When false, the zoomed image extends beyond the parent. */
   isClipped?: boolean;
   competingGestures?: SingleGesture[];
 }
 
-function FullImageContent({ item, zoom, isClipped = true, competingGestures }: FullImageProps) {
-  const media = useItemMedia(item);
+function FullImageContent({ item, zoom, isActive = false, isClipped = true, competingGestures = [] }: FullImageProps) {
+  const media = useItemMedia(item, isActive);
   const label = useItemLabel(item);
   // The large bitmap exists only during a zoom.
   const hasDetail = zoom.isZoomed && item.mediaType === 'photo' && media.imageLoad.state === 'ready';
@@ -32,7 +35,7 @@ function FullImageContent({ item, zoom, isClipped = true, competingGestures }: F
         zoom={zoom}
         sourceSize={item}
         label={label}
-        competingGestures={competingGestures}
+        competingGestures={[media.playback.holdGesture, ...competingGestures]}
       >
         {(detailScale) => (
           <>
@@ -42,6 +45,7 @@ function FullImageContent({ item, zoom, isClipped = true, competingGestures }: F
                 <AssetImage testID="detail-image" assetId={item.id} contentFit="contain" cachePolicy="none" />
               </ScaledLayout>
             )}
+            <VideoSurface playback={media.playback} />
           </>
         )}
       </ZoomableView>

@@ -1,29 +1,29 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Button, Icon, Text, type IconName } from '@/components/ui';
+import { Button, Icon, Text } from '@/components/ui';
 import { palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
-import type { MediaLoad } from '@/hooks/useMediaLoad';
-import type { MessageKey } from '@/locales/catalogue';
+import type { LoadState } from '@/lib/media/loadState';
 
-const ICONS = {
-  offline: 'cloud-offline-outline',
-  cloudError: 'cloud-offline-outline',
-  unreadable: 'alert-circle-outline',
-} satisfies Record<string, IconName>;
+type NoticeState = Exclude<LoadState, 'ready' | 'loading'>;
 
-interface LoadNoticeProps {
-  load: MediaLoad;
-  unreadableTitleKey?: MessageKey;
+/** A local load is brief, so it has no notice. */
+export function hasLoadNotice(state: LoadState): state is NoticeState {
+  return state !== 'ready' && state !== 'loading';
 }
 
-/** Says why an image or a clip is not shown. A local load is brief, so it has no notice. */
-export default function LoadNotice({ load, unreadableTitleKey = 'media.unreadableTitle' }: LoadNoticeProps) {
+const UNREADABLE_TITLE_KEYS = { image: 'media.unreadableTitle', clip: 'media.unplayableTitle' } as const;
+
+interface LoadNoticeProps {
+  state: NoticeState;
+  subject: 'image' | 'clip';
+  onRetry(): void;
+}
+
+/** Says why an image or a clip is not shown. Touches outside its button reach the item under it. */
+export default function LoadNotice({ state, subject, onRetry }: LoadNoticeProps) {
   const { formatMessage } = useLocalization();
   const { isLargeText } = useLayoutClass();
-  const { state, retryLoad } = load;
-  if (state === 'ready' || state === 'loading') return null;
-
   const isUnreadable = state === 'unreadable';
   return (
     <View style={[styles.notice, !isLargeText && styles.row]}>
@@ -31,11 +31,15 @@ export default function LoadNotice({ load, unreadableTitleKey = 'media.unreadabl
         {state === 'downloading' ? (
           <ActivityIndicator color={palette.white} />
         ) : (
-          <Icon name={ICONS[state]} size={26} color={palette.white} />
+          <Icon
+            name={isUnreadable ? 'alert-circle-outline' : 'cloud-offline-outline'}
+            size={26}
+            color={palette.white}
+          />
         )}
         <View style={styles.texts}>
           <Text variant="label" color={palette.white}>
-            {formatMessage(isUnreadable ? unreadableTitleKey : `media.${state}Title`)}
+            {formatMessage(isUnreadable ? UNREADABLE_TITLE_KEYS[subject] : `media.${state}Title`)}
           </Text>
           {!isLargeText && (
             <Text variant="caption" color={palette.white}>
@@ -45,7 +49,7 @@ export default function LoadNotice({ load, unreadableTitleKey = 'media.unreadabl
         </View>
       </View>
       {(isUnreadable || state === 'cloudError') && (
-        <Button size="small" isPill label={formatMessage('common.retry')} onPress={retryLoad} />
+        <Button size="small" isPill label={formatMessage('common.retry')} onPress={onRetry} />
       )}
     </View>
   );

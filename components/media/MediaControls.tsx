@@ -1,15 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, spacing } from '@/constants/theme';
 import type { ItemMedia } from '@/hooks/useItemMedia';
-import LoadNotice from './LoadNotice';
+import LivePhotoButton from './LivePhotoButton';
+import LoadNotice, { hasLoadNotice } from './LoadNotice';
+import VideoControls from './VideoControls';
 
-/** The load notice of an item, along the bottom of its parent. */
+function renderControls({ item, isActive, imageLoad, playback }: ItemMedia) {
+  if (playback.isEnabled && hasLoadNotice(playback.load.state)) {
+    return <LoadNotice state={playback.load.state} subject="clip" onRetry={playback.load.retryLoad} />;
+  }
+  if (item.mediaType === 'video') return isActive && <VideoControls store={playback.store} />;
+  if (hasLoadNotice(imageLoad.state)) {
+    return <LoadNotice state={imageLoad.state} subject="image" onRetry={imageLoad.retryLoad} />;
+  }
+  return isActive && item.isLivePhoto && <LivePhotoButton playback={playback} />;
+}
+
+/** The load notice or the playback controls of an item, along the bottom of its parent. */
 export default function MediaControls({ media }: { media: ItemMedia }) {
-  return (
-    <View style={styles.container}>
-      <LoadNotice load={media.imageLoad} />
-    </View>
-  );
+  return <View style={styles.container}>{renderControls(media)}</View>;
 }
 
 const styles = StyleSheet.create({

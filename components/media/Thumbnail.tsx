@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from '@/components/ui';
-import { useServices } from '@/contexts';
 import { useTheme } from '@/hooks/useTheme';
-import MediaImage from './MediaImage';
+import PreviewImage from './PreviewImage';
+
+const FALLBACK_PIXEL_SIZE = 256;
 
 interface ThumbnailProps {
   assetId: string;
@@ -12,12 +13,11 @@ interface ThumbnailProps {
 
 /** A cropped preview of an asset. Its placeholder icon stays visible if the image never loads. */
 function Thumbnail({ assetId, style = StyleSheet.absoluteFill }: ThumbnailProps) {
-  const { mediaContent } = useServices();
   const { colors } = useTheme();
   return (
     <View style={[styles.thumbnail, { backgroundColor: colors.skeleton }, style]}>
       <Icon name="image-outline" color={colors.mutedText} />
-      <MediaImage source={mediaContent.getImageSource(assetId)} recyclingKey={assetId} autoplay={false} />
+      <PreviewImage assetId={assetId} fallbackPixelSize={FALLBACK_PIXEL_SIZE} />
     </View>
   );
 }

@@ -1,24 +1,39 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MediaImage from '@/components/media/MediaImage';
+import ItemImage from '@/components/media/ItemImage';
+import MediaControls from '@/components/media/MediaControls';
+import PreviewImage from '@/components/media/PreviewImage';
+import ScaledLayout from '@/components/media/ScaledLayout';
+import VideoSurface from '@/components/media/VideoSurface';
 import { palette } from '@/constants/theme';
-import { useServices } from '@/contexts';
-import type { MediaItem } from '@/types/media.types';
+import type { ItemMedia } from '@/hooks/useItemMedia';
 
-interface CardContentProps {
-  item: MediaItem;
-}
+const BACKDROP_LAYOUT_SCALE = 1 / 8;
+const BACKDROP_BLUR_RADIUS = 4;
+/** expo-image on iOS does not blur a local thumbnail, so it is small enough to look blurred when enlarged. */
+const BACKDROP_FALLBACK_PIXEL_SIZE = 24;
 
-/** The whole image over a blurred copy of itself. */
-function CardContent({ item }: CardContentProps) {
-  const source = useServices().mediaContent.getImageSource(item.id);
+/** The whole item over a blurred, low-resolution copy of itself. Only its controls receive touches. */
+export default function CardContent({ media }: { media: ItemMedia }) {
   return (
     <>
-      <MediaImage source={source} blurRadius={30} />
-      <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.mediaScrimLight }]} />
-      <MediaImage source={source} contentFit="contain" />
+      <View style={[StyleSheet.absoluteFill, styles.picture]}>
+        <ScaledLayout layoutScale={BACKDROP_LAYOUT_SCALE}>
+          <PreviewImage
+            assetId={media.item.id}
+            blurRadius={BACKDROP_BLUR_RADIUS}
+            fallbackPixelSize={BACKDROP_FALLBACK_PIXEL_SIZE}
+          />
+        </ScaledLayout>
+        <View style={[StyleSheet.absoluteFill, styles.scrim]} />
+        <ItemImage media={media} />
+        <VideoSurface playback={media.playback} />
+      </View>
+      <MediaControls media={media} />
     </>
   );
 }
 
-export default memo(CardContent);
+const styles = StyleSheet.create({
+  picture: { pointerEvents: 'none' },
+  scrim: { backgroundColor: palette.mediaScrimLight },
+});

@@ -1,30 +1,19 @@
-import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui';
-import { layout, palette, spacing } from '@/constants/theme';
+import ItemToolbar from '@/components/media/ItemToolbar';
+import { IconButton } from '@/components/ui';
 import { useLocalization } from '@/contexts';
-import { useSizeStore } from '@/hooks/storeSelectors';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { MediaItem } from '@/types/media.types';
 
 export default function SorterToolbar({ item }: { item: MediaItem }) {
-  const { formatBytes } = useLocalization();
-  const byteCount = useSizeStore((state) => state.sizes.getByteCount(item));
+  const { formatMessage } = useLocalization();
+  const { navigation } = useAppNavigation();
   return (
-    <View style={styles.toolbar}>
-      <View style={styles.facts}>
-        {byteCount !== null && (
-          <Text variant="label" color={palette.white}>
-            {formatBytes(byteCount)}
-          </Text>
-        )}
-        {item.width > 0 && item.height > 0 && (
-          <Text variant="caption" color={palette.steelLight}>{`${item.width} × ${item.height}`}</Text>
-        )}
-      </View>
-    </View>
+    <ItemToolbar item={item}>
+      <IconButton
+        icon="expand-outline"
+        label={formatMessage('media.expand')}
+        onPress={() => navigation.navigate('Viewer', { assetIds: [item.id], initialIndex: 0, origin: 'sorter' })}
+      />
+    </ItemToolbar>
   );
 }
-
-const styles = StyleSheet.create({
-  toolbar: { minHeight: layout.minTouchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  facts: { flex: 1, paddingStart: spacing.xs },
-});

@@ -1,11 +1,12 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, useSimultaneousGestures } from 'react-native-gesture-handler';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import { palette, radius } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useCardMotion } from '@/hooks/useCardMotion';
 import { useItemLabel } from '@/hooks/useItemLabel';
+import { useItemMedia } from '@/hooks/useItemMedia';
 import { useSwipeGesture } from '@/hooks/useSwipeGesture';
 import type { CardTransition } from '@/stores/deckStore';
 import type { Choice, ItemChoice } from '@/types/decision.types';
@@ -37,7 +38,7 @@ function SwipeCard(props: SwipeCardProps) {
 
   const { translationX, cardStyle, exitDistance } = useCardMotion({ stackIndex, transition, cardWidth, dragProgress });
   const handleSwipe = useCallback((swipeChoice: Choice) => onSwipe(item, swipeChoice), [item, onSwipe]);
-  const gesture = useSwipeGesture({
+  const swipeGesture = useSwipeGesture({
     testID: `swipe-${item.id}`,
     isEnabled: isTop,
     cardWidth,
@@ -46,6 +47,8 @@ function SwipeCard(props: SwipeCardProps) {
     dragProgress,
     onSwipe: handleSwipe,
   });
+  const media = useItemMedia(item, props.isSettled);
+  const gesture = useSimultaneousGestures(swipeGesture, media.playback.holdGesture);
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'keep' || actionName === 'aside') onAccessibilityChoice(item, actionName);
@@ -53,9 +56,9 @@ function SwipeCard(props: SwipeCardProps) {
 
   return (
     <View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, !isTop && styles.inert]}>
-      <GestureDetector gesture={gesture}>
-        <Animated.View testID={`card-${item.id}`} style={[styles.card, cardStyle]}>
-          {/* A sibling of the content, because an accessible parent would hide the playback controls. */}
+      <Animated.View testID={`card-${item.id}`} style={[styles.card, cardStyle]}>
+        {/* A sibling of the content: a parent would hide the playback controls from screen readers and drag with them. */}
+        <GestureDetector gesture={gesture}>
           <View
             accessible
             testID={isTop ? 'top-card' : undefined}
@@ -65,11 +68,11 @@ function SwipeCard(props: SwipeCardProps) {
             onAccessibilityAction={handleAccessibilityAction}
             style={StyleSheet.absoluteFill}
           />
-          <CardContent item={item} />
-          <CardBadges item={item} choice={choice} />
-          <SwipeLabels translationX={translationX} cardWidth={cardWidth} />
-        </Animated.View>
-      </GestureDetector>
+        </GestureDetector>
+        <CardContent media={media} />
+        <CardBadges item={item} choice={choice} />
+        <SwipeLabels translationX={translationX} cardWidth={cardWidth} />
+      </Animated.View>
     </View>
   );
 }

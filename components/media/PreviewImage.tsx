@@ -1,0 +1,43 @@
+import { useEffect, useRef, useState } from 'react';
+import { useLocalThumbnail } from '@/hooks/mediaContentHooks';
+import AssetImage from './AssetImage';
+import MediaImage from './MediaImage';
+
+/** A local image loads within this time, so a scrolling grid seldom makes a second request for a cell. */
+const FALLBACK_DELAY_MS = 250;
+
+interface PreviewImageProps {
+  assetId: string;
+  fallbackPixelSize: number;
+  blurRadius?: number;
+}
+
+/** A cropped image. While it is overdue, as for a cloud item when offline, the local thumbnail shows instead. */
+export default function PreviewImage({ assetId, fallbackPixelSize, blurRadius }: PreviewImageProps) {
+  const [overdueId, setOverdueId] = useState<string | null>(null);
+  const thumbnail = useLocalThumbnail(assetId, fallbackPixelSize, overdueId === assetId);
+
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => {
+    timer.current = setTimeout(() => setOverdueId(assetId), FALLBACK_DELAY_MS);
+    return () => clearTimeout(timer.current);
+  }, [assetId]);
+
+  function handleLoad(): void {
+    clearTimeout(timer.current);
+    setOverdueId(null);
+  }
+
+  return (
+    <>
+      {thumbnail && <MediaImage testID="preview-fallback" source={thumbnail} blurRadius={blurRadius} />}
+      <AssetImage
+        assetId={assetId}
+        recyclingKey={assetId}
+        blurRadius={blurRadius}
+        autoplay={false}
+        onLoad={handleLoad}
+      />
+    </>
+  );
+}
