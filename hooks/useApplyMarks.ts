@@ -5,15 +5,15 @@ import { getItemMonthCollection } from '@/lib/collections/collectionItems';
 import { countMarks, type MarkedMember } from '@/lib/scan/marks';
 import { useBulkDecision } from './useBulkDecision';
 
-/** Returns a function that records the marks of one group's `members` as one undo step. */
-export function useApplyMarks(): (members: MarkedMember[]) => void {
+/** Returns a function that records the marks of one group as one undo step, or returns false for a repeated press. */
+export function useApplyMarks(): (members: MarkedMember[]) => boolean {
   const { formatMessage } = useLocalization();
   const recordBulkDecision = useBulkDecision();
   const lastApplyTime = useRef(-Infinity);
 
   return useCallback(
     (members) => {
-      if (performance.now() - lastApplyTime.current < GROUP_APPLY_DEBOUNCE_MS) return;
+      if (performance.now() - lastApplyTime.current < GROUP_APPLY_DEBOUNCE_MS) return false;
       lastApplyTime.current = performance.now();
 
       const { keepCount, asideCount } = countMarks(members);
@@ -24,6 +24,7 @@ export function useApplyMarks(): (members: MarkedMember[]) => void {
           ? formatMessage('grid.keepToast', { count: keepCount })
           : formatMessage('similar.appliedToast', { keepCount, asideCount }),
       );
+      return true;
     },
     [formatMessage, recordBulkDecision],
   );

@@ -17,7 +17,7 @@ import NoneKeptWarning from './NoneKeptWarning';
 
 interface GroupCardProps {
   group: UnresolvedGroup;
-  onApply(members: MarkedMember[]): void;
+  onApply(groupId: string, members: MarkedMember[]): void;
 }
 
 function GroupCard({ group, onApply }: GroupCardProps) {
@@ -28,7 +28,11 @@ function GroupCard({ group, onApply }: GroupCardProps) {
   const items = members.map((member) => member.item);
   const size = formatSizeTotal(useFocusedSizes().getTotal(items));
 
-  const keepAllMembers = () => onApply(members.map((member) => ({ ...member, mark: 'keep' })));
+  const keepAllMembers = () =>
+    onApply(
+      group.id,
+      members.map((member) => ({ ...member, mark: 'keep' })),
+    );
   const openCompare = () => navigation.navigate('Compare', { assetIds: getItemIds(items) });
 
   return (
@@ -50,7 +54,12 @@ function GroupCard({ group, onApply }: GroupCardProps) {
           )}
           <Button variant="text" size="small" label={formatMessage('compare.title')} onPress={openCompare} />
         </View>
-        <ApplyButton size="small" members={members} onPress={() => onApply(members)} style={styles.primaryAction} />
+        <ApplyButton
+          size="small"
+          members={members}
+          onPress={() => onApply(group.id, members)}
+          style={styles.primaryAction}
+        />
       </View>
     </Card>
   );

@@ -1,29 +1,38 @@
 import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { memo, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, spacing } from '@/constants/theme';
 import { useApplyMarks } from '@/hooks/useApplyMarks';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useGroupListScroll } from '@/hooks/useGroupListScroll';
+import type { MarkedMember } from '@/lib/scan/marks';
 import type { UnresolvedGroup } from '@/lib/scan/unresolvedGroups';
 import GroupCard from './GroupCard';
 import ScanNotices from './ScanNotices';
 
-/** Groups inserted above do not move the visible ones, except at the very top, where Undo must show its group. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: spacing.xxxl };
-
 function GroupList({ groups }: { groups: UnresolvedGroup[] }) {
   const applyMarks = useApplyMarks();
   const bottomInset = useBottomInset();
+  const { listRef, handleScroll, trackAppliedGroup } = useGroupListScroll(groups);
+
+  const applyGroup = useCallback(
+    (groupId: string, members: MarkedMember[]) => {
+      if (applyMarks(members)) trackAppliedGroup(groupId);
+    },
+    [applyMarks, trackAppliedGroup],
+  );
+
   return (
     <FlashList
+      ref={listRef}
       data={groups}
       keyExtractor={(group) => group.id}
       renderItem={({ item: group }) => (
         <View style={styles.row}>
-          <GroupCard group={group} onApply={applyMarks} />
+          <GroupCard group={group} onApply={applyGroup} />
         </View>
       )}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      onScroll={handleScroll}
       contentContainerStyle={{ paddingBottom: bottomInset + spacing.lg }}
       ListHeaderComponent={<ScanNotices showsFailure />}
     />
