@@ -1,37 +1,37 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { Surface } from 'react-native-paper';
-import { radius, spacing, type Tint } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { StyleSheet, View } from 'react-native';
+import { Banner as PaperBanner } from 'react-native-paper';
+import { palette, radius, spacing, type Tint } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 import type { LabeledAction } from '@/types/ui.types';
 import Button from './Button';
 import Icon, { type IconName } from './Icon';
-import Text from './Text';
+import Text, { MAX_FONT_SCALE } from './Text';
 
 type BannerTone = 'info' | 'warning';
 
 interface BannerProps {
   icon: IconName;
   message: string;
-  /** A `warning` is announced to screen readers when it appears. */
   tone?: BannerTone;
   actions?: LabeledAction[];
-  style?: StyleProp<ViewStyle>;
 }
 
 const TINTS: Record<BannerTone, Tint> = { info: 'blueTint', warning: 'peachTint' };
 
-/** Built on Paper's `Surface`, because Paper's `Banner` cannot wrap actions that are too long for one row. */
-export default function Banner({ icon, message, tone = 'info', actions = [], style }: BannerProps) {
+export default function Banner({ icon, message, tone = 'info', actions = [] }: BannerProps) {
   const { colors } = useTheme();
-  useAnnouncement(tone === 'warning' ? message : null);
-
   return (
-    <Surface elevation={0} style={[styles.banner, { backgroundColor: colors[TINTS[tone]] }, style]}>
-      <View style={styles.message}>
-        <Icon name={icon} size={22} />
+    <View style={[styles.container, { backgroundColor: colors[TINTS[tone]] }]}>
+      <PaperBanner
+        visible
+        elevation={0}
+        icon={() => <Icon name={icon} />}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.banner}
+      >
         <Text variant="labelSmall">{message}</Text>
-      </View>
+      </PaperBanner>
+      {/* Paper's own row of actions cannot wrap, and two long labels overflow it. */}
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map((action) => (
@@ -39,19 +39,13 @@ export default function Banner({ icon, message, tone = 'info', actions = [], sty
           ))}
         </View>
       )}
-    </Surface>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { borderRadius: radius.card },
-  message: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
+  container: { borderRadius: radius.card, overflow: 'hidden' },
+  banner: { marginTop: -spacing.md, marginBottom: -spacing.xs, backgroundColor: palette.transparent },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,6 +1,7 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { Modal as NativeModal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal as PaperModal } from 'react-native-paper';
 import { radius, spacing } from '@/constants/theme';
+import { useLocalization } from '@/contexts';
 import { useTheme } from '@/hooks/useTheme';
 import type { LabeledAction } from '@/types/ui.types';
 import Button from './Button';
@@ -18,7 +19,10 @@ interface DialogProps {
   isDestructive?: boolean;
 }
 
-/** Visible for as long as it is mounted. */
+/**
+ * Visible for as long as it is mounted. The native modal keeps screen readers inside it, and Paper's `Modal` takes a
+ * translated backdrop label, which Paper's `Dialog` does not.
+ */
 export default function Dialog({
   icon,
   title,
@@ -28,13 +32,15 @@ export default function Dialog({
   isDestructive = false,
 }: DialogProps) {
   const { colors } = useTheme();
+  const { formatMessage } = useLocalization();
   return (
-    <Portal>
-      <PaperDialog
+    <NativeModal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissAction.onPress}>
+      <PaperModal
         visible
         testID="dialog"
         onDismiss={dismissAction.onPress}
-        style={[styles.dialog, { backgroundColor: colors.raisedCard }]}
+        overlayAccessibilityLabel={formatMessage('common.dismiss')}
+        contentContainerStyle={[styles.dialog, { backgroundColor: colors.raisedCard }]}
       >
         <ScrollView bounces={false} contentContainerStyle={styles.content}>
           <View style={styles.text}>
@@ -51,8 +57,8 @@ export default function Dialog({
             {confirmAction && <Button variant={isDestructive ? 'destructive' : 'primary'} {...confirmAction} />}
           </ButtonRow>
         </ScrollView>
-      </PaperDialog>
-    </Portal>
+      </PaperModal>
+    </NativeModal>
   );
 }
 
@@ -62,9 +68,8 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     maxHeight: '90%',
     alignSelf: 'center',
-    marginHorizontal: 0,
     borderRadius: radius.dialog,
   },
-  content: { gap: spacing.xl, padding: spacing.xl, paddingTop: 0 },
+  content: { gap: spacing.xl, padding: spacing.xl },
   text: { alignItems: 'center', gap: spacing.md },
 });

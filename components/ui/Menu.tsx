@@ -36,7 +36,7 @@ export default function Menu({ anchor, items, onDismiss }: MenuProps) {
       anchor={anchor}
       anchorPosition="bottom"
       onDismiss={onDismiss}
-      overlayAccessibilityLabel={formatMessage('common.close')}
+      overlayAccessibilityLabel={formatMessage('common.dismiss')}
       contentStyle={[styles.menu, { backgroundColor: colors.raisedCard }]}
     >
       {items.map((item) => (
