@@ -2,8 +2,10 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import App from '@/app/App';
+import type { FakeAsset } from '@/test/fakes/createFakeAsset';
 import type { FakeServices } from '@/test/fakes/createFakeServices';
-import { SETTLE_TIME_MS } from './launchStores';
+import { createDevice } from './device';
+import { SETTLE_TIME_MS, storeChoice } from './launchStores';
 
 /** Past the distance threshold of the 648 pt card in Jest's window. */
 const SWIPE_DISTANCE = 400;
@@ -89,4 +91,18 @@ export async function dragTopCard(translationX: number, velocityX = 0): Promise<
 export async function swipeTopCard(direction: 'left' | 'right'): Promise<void> {
   await dragTopCard(direction === 'right' ? SWIPE_DISTANCE : -SWIPE_DISTANCE);
   await advanceTime();
+}
+
+/** Launches the app on a device where every one of `assets` is set aside, and opens Review. */
+export async function launchInReview(assets: FakeAsset[]): Promise<FakeServices> {
+  const device = createDevice(assets);
+  await storeChoice(device, assets, 'aside');
+  await launchApp(device);
+  await openTab('Review');
+  return device;
+}
+
+export async function openStorage(): Promise<void> {
+  await openTab('Settings');
+  await pressButton(/^Storage/);
 }
