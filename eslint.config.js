@@ -31,9 +31,20 @@ const THROWING_IMPORTS = [
   },
 ];
 
+const TEXT_PROP_PATTERN = /^(aria-label|accessibility(Label|Hint)|caption|detail|label|message|subtitle|title)$/;
+
 const SYNTAX_RESTRICTIONS = [
+  { selector: 'JSXText[value=/[a-z]/i]', message: 'Text that users see belongs in the catalogues.' },
+  {
+    selector: `JSXAttribute[name.name=${TEXT_PROP_PATTERN}] > Literal, Property[key.name=${TEXT_PROP_PATTERN}] > Literal`,
+    message: 'Text that users see belongs in the catalogues.',
+  },
   { selector: 'MemberExpression[property.name="toSorted"]', message: 'Hermes has no Array.prototype.toSorted.' },
   { selector: 'MemberExpression[property.name="PluralRules"]', message: 'Hermes has no Intl.PluralRules.' },
+  {
+    selector: 'MemberExpression[object.name="Asset"][property.name="delete"]',
+    message: 'Asset.delete is permanent on Android. Use trashAssets.',
+  },
   { selector: 'Literal[value="web"]', message: 'Browser-specific code belongs in dev/.' },
 ];
 
