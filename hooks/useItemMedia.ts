@@ -1,4 +1,4 @@
-import { IMAGE_STALL_TIMEOUT_MS } from '@/constants/media';
+import { IMAGE_STALL_TIMEOUT_MS, LOCAL_IMAGE_TIMEOUT_MS } from '@/constants/media';
 import type { MediaItem } from '@/types/media.types';
 import { useIsLocal } from './mediaContentHooks';
 import { useMediaLoad } from './useMediaLoad';
@@ -11,7 +11,8 @@ export function useItemMedia(item: MediaItem, isActive: boolean) {
   const isLocal = useIsLocal(item.id);
   // A request for the poster of a cloud video is allowed to download it, so its local thumbnail stands in.
   const isImageEnabled = item.mediaType === 'photo' || isLocal === true;
-  const imageLoad = useMediaLoad({ isEnabled: isImageEnabled, isLocal, timeoutMs: IMAGE_STALL_TIMEOUT_MS });
+  const timeoutMs = isLocal ? LOCAL_IMAGE_TIMEOUT_MS : IMAGE_STALL_TIMEOUT_MS;
+  const imageLoad = useMediaLoad({ isEnabled: isImageEnabled, isLocal, timeoutMs });
   const playback = usePlayback(item, isActive, isLocal);
   return { item, isActive, isImageEnabled, imageLoad, playback };
 }

@@ -23,7 +23,7 @@ export function usePlayback(item: MediaItem, isActive: boolean, isLocal: boolean
   const isForeground = useDeviceStore((state) => state.isForeground);
   const isSoundEnabled = usePreferencesStore((state) => state.preferences.isSoundEnabled);
   const [store] = useState(() => createPlaybackStore(item.durationSec));
-  const { attachPlayer, detachPlayer, playFromStart, pausePlayback, setMuted } = store.getState();
+  const { playFromStart, pausePlayback, setMuted } = store.getState();
 
   const isClipRequired = useStore(store, (state) => mediaType === 'video' || state.status === 'playing');
   const isEnabled = isActive && isFocused && isClipRequired;
@@ -42,30 +42,28 @@ export function usePlayback(item: MediaItem, isActive: boolean, isLocal: boolean
 
   useEffect(() => {
     if (!isEnabled) return;
-    const releasePlayer = loadPlayer(
+    const { attachPlayer, activatePlayer, detachPlayer } = store.getState();
+    return loadPlayer(
       mediaContent,
       { id, mediaType },
       {
-        onReady(player) {
-          attachPlayer(player);
+        onCreate: attachPlayer,
+        onRelease: detachPlayer,
+        onReady() {
+          activatePlayer();
           reportLoad();
         },
         onError: reportError,
       },
     );
-    return () => {
-      detachPlayer();
-      releasePlayer();
-    };
-  }, [isEnabled, attemptIndex, mediaContent, id, mediaType, attachPlayer, detachPlayer, reportLoad, reportError]);
+  }, [isEnabled, attemptIndex, mediaContent, id, mediaType, store, reportLoad, reportError]);
 
   const holdGesture = useLongPressGesture({
     testID: `hold-${id}`,
-    enabled: isActive && item.isLivePhoto,
     runOnJS: true,
     onActivate: playFromStart,
     onDeactivate: pausePlayback,
   });
 
-  return { store, isEnabled, load, holdGesture };
+  return { store, isEnabled, load, gestures: item.isLivePhoto ? [holdGesture] : [] };
 }

@@ -1,4 +1,4 @@
-import { usePanGesture, usePinchGesture, useSimultaneousGestures, useTapGesture } from 'react-native-gesture-handler';
+import { useCompetingGestures, usePanGesture, usePinchGesture, useTapGesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, withDecay } from 'react-native-reanimated';
 import { DOUBLE_TAP_ZOOM_SCALE } from '@/constants/media';
 import {
@@ -41,6 +41,7 @@ export function useZoomGesture(zoom: ZoomState, layout: ZoomLayout, testID: stri
     testID: `${testID}-pan`,
     enabled: isZoomed,
     averageTouches: true,
+    simultaneousWith: pinch,
     onUpdate: ({ changeX, changeY }) => {
       'worklet';
       const transform = getTransform();
@@ -70,5 +71,5 @@ export function useZoomGesture(zoom: ZoomState, layout: ZoomLayout, testID: stri
     return { transform: [{ translateX: transform.x }, { translateY: transform.y }, { scale: transform.scale }] };
   });
 
-  return { zoomGesture: useSimultaneousGestures(pinch, pan, doubleTap), zoomStyle };
+  return { scaleGesture: useCompetingGestures(pinch, doubleTap), panGesture: pan, zoomStyle };
 }

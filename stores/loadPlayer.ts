@@ -10,8 +10,12 @@ export interface PlayableAsset {
 }
 
 interface PlayerCallbacks {
-  /** Called once, with a paused player that is ready to play. */
-  onReady(player: VideoPlayer): void;
+  /** Called for each clip that is tried, after `onRelease` for the one before. */
+  onCreate(player: VideoPlayer): void;
+  /** Called just before the player is released. */
+  onRelease(): void;
+  /** Called once, when a player is first ready to play. */
+  onReady(): void;
   /** Called if no clip can be played, or if the player fails after `onReady`. */
   onError(): void;
 }
@@ -32,6 +36,7 @@ export function loadPlayer(mediaContent: MediaContentService, asset: PlayableAss
   function openClip(clip: VideoClip): void {
     const player = createVideoPlayer(clip.uri);
     player.audioMixingMode = 'mixWithOthers';
+    callbacks.onCreate(player);
     let isReady = false;
 
     const subscription = player.addListener('statusChange', ({ status, error }) => {
@@ -41,13 +46,14 @@ export function loadPlayer(mediaContent: MediaContentService, asset: PlayableAss
         else void loadNextClip();
       } else if (status === 'readyToPlay' && !isReady) {
         isReady = true;
-        callbacks.onReady(player);
+        callbacks.onReady();
       }
     });
 
     releasePlayer = () => {
       releasePlayer = null;
       subscription.remove();
+      callbacks.onRelease();
       player.release();
       clip.release();
     };

@@ -7,15 +7,17 @@ export type PlaybackStatus = 'playing' | 'paused' | 'ended';
 /** The playback of one card or viewer page. It outlives its player, and applies to the next one that is attached. */
 export interface PlaybackStoreState {
   player: VideoPlayer | null;
-  /** Without a player, `playing` means that playback starts once there is one. */
+  /** Before `activatePlayer`, `playing` means that playback starts then. */
   status: PlaybackStatus;
   positionSec: number;
   durationSec: number;
   rate: 1 | 2;
   isMuted: boolean;
   isScrubbing: boolean;
-  /** `player` must be ready to play. The caller releases it, after `detachPlayer`. */
+  /** The caller releases `player`, after `detachPlayer`. */
   attachPlayer(player: VideoPlayer): void;
+  /** Starts to control the attached player, which must be ready to play. */
+  activatePlayer(): void;
   detachPlayer(): void;
   playFromStart(): void;
   pausePlayback(): void;
@@ -32,19 +34,20 @@ export type PlaybackStore = StoreApi<PlaybackStoreState>;
 
 export function createPlaybackStore(listedDurationSec: number | null): PlaybackStore {
   let subscriptions: { remove(): void }[] = [];
+  let activePlayer: VideoPlayer | null = null;
 
   return createStore((set, get) => {
     function updatePlayback(changes: Partial<PlaybackStoreState>): void {
       set(changes);
-      const { player, status, rate, isMuted, isScrubbing } = get();
-      if (!player) return;
-      player.muted = isMuted;
+      const { status, rate, isMuted, isScrubbing } = get();
+      if (!activePlayer) return;
+      activePlayer.muted = isMuted;
       if (status === 'playing' && !isScrubbing) {
         // On iOS, assigning the rate starts a paused player.
-        player.playbackRate = rate;
-        player.play();
+        activePlayer.playbackRate = rate;
+        activePlayer.play();
       } else {
-        player.pause();
+        activePlayer.pause();
       }
     }
 
@@ -68,7 +71,12 @@ export function createPlaybackStore(listedDurationSec: number | null): PlaybackS
       isMuted: true,
       isScrubbing: false,
 
-      attachPlayer(player) {
+      attachPlayer: (player) => set({ player }),
+
+      activatePlayer() {
+        const { player } = get();
+        if (!player) return;
+        activePlayer = player;
         player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
         if (get().positionSec > 0) player.currentTime = get().positionSec;
         subscriptions = [
@@ -77,13 +85,13 @@ export function createPlaybackStore(listedDurationSec: number | null): PlaybackS
           // The pause matters on Android, where a seek would otherwise resume an ended video.
           player.addListener('playToEnd', () => updatePlayback({ status: 'ended', positionSec: get().durationSec })),
         ];
-        updatePlayback({ player, durationSec: player.duration > 0 ? player.duration : get().durationSec });
+        updatePlayback({ durationSec: player.duration > 0 ? player.duration : get().durationSec });
       },
 
       detachPlayer() {
         for (const subscription of subscriptions.splice(0)) subscription.remove();
-        const { player } = get();
-        if (player) player.timeUpdateEventInterval = 0;
+        if (activePlayer) activePlayer.timeUpdateEventInterval = 0;
+        activePlayer = null;
         set({ player: null, isScrubbing: false });
       },
 
@@ -107,10 +115,10 @@ export function createPlaybackStore(listedDurationSec: number | null): PlaybackS
       setScrubbing: (isScrubbing) => updatePlayback({ isScrubbing }),
 
       seekToPosition(targetSec) {
-        const { player, status, durationSec } = get();
+        const { status, durationSec } = get();
         const positionSec = Math.min(durationSec, Math.max(0, targetSec));
         set({ positionSec, status: status === 'ended' && positionSec < durationSec ? 'paused' : status });
-        if (player) player.currentTime = positionSec;
+        if (activePlayer) activePlayer.currentTime = positionSec;
       },
     };
   });

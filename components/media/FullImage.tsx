@@ -35,7 +35,7 @@ function FullImageContent({ item, zoom, isActive = false, isClipped = true, comp
         zoom={zoom}
         sourceSize={item}
         label={label}
-        competingGestures={[media.playback.holdGesture, ...competingGestures]}
+        competingGestures={isActive ? [...media.playback.gestures, ...competingGestures] : competingGestures}
       >
         {(detailScale) => (
           <>

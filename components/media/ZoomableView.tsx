@@ -13,7 +13,7 @@ interface ZoomableViewProps {
   /** The pixel size of the picture that `children` fit and centre. It bounds the pan. */
   sourceSize: Size;
   label: string;
-  /** Further gestures on the view. The first one to activate cancels the others. */
+  /** Gestures that compete with the pan. The first one to activate cancels the others. */
   competingGestures?: SingleGesture[];
   testID: string;
   /** Receives `getDetailScale` for the view's size. */
@@ -28,15 +28,15 @@ export default function ZoomableView(props: ZoomableViewProps) {
   const pixelRatio = useWindowDimensions().scale;
   const [viewport, setViewport] = useState<Size>({ width: 0, height: 0 });
   const layout = useMemo(() => createZoomLayout({ width, height }, viewport), [width, height, viewport]);
-  const { zoomGesture, zoomStyle } = useZoomGesture(zoom, layout, testID);
-  const gesture = useCompetingGestures(zoomGesture, ...competingGestures);
+  const { scaleGesture, panGesture, zoomStyle } = useZoomGesture(zoom, layout, testID);
+  const dragGesture = useCompetingGestures(panGesture, ...competingGestures);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     setViewport({ width: nativeEvent.layout.width, height: nativeEvent.layout.height });
   }
 
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={scaleGesture}>
       <View
         accessible
         testID={testID}
@@ -49,9 +49,13 @@ export default function ZoomableView(props: ZoomableViewProps) {
         onLayout={handleLayout}
         style={styles.viewport}
       >
-        <Animated.View testID={`${testID}-content`} style={[styles.content, zoomStyle]}>
-          {children(getDetailScale(layout.content, pixelRatio))}
-        </Animated.View>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={styles.viewport}>
+            <Animated.View testID={`${testID}-content`} style={[styles.content, zoomStyle]}>
+              {children(getDetailScale(layout.content, pixelRatio))}
+            </Animated.View>
+          </View>
+        </GestureDetector>
       </View>
     </GestureDetector>
   );

@@ -48,7 +48,7 @@ function SwipeCard(props: SwipeCardProps) {
     onSwipe: handleSwipe,
   });
   const media = useItemMedia(item, props.isSettled);
-  const gesture = useSimultaneousGestures(swipeGesture, media.playback.holdGesture);
+  const gesture = useSimultaneousGestures(swipeGesture, ...media.playback.gestures);
 
   function handleAccessibilityAction({ nativeEvent: { actionName } }: AccessibilityActionEvent): void {
     if (actionName === 'keep' || actionName === 'aside') onAccessibilityChoice(item, actionName);
