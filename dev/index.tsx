@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { I18nManager, View } from 'react-native';
 import App from '@/app/App';
+import { applyFontScale } from './applyFontScale';
 import { parseOptions } from './options';
 import { createDevServices } from './services/createDevServices';
 import './page.css';
@@ -25,6 +26,7 @@ async function startApp(): Promise<void> {
   const options = parseOptions(window.location.search);
   const services = await createDevServices(options);
   const directionProps = applyTextDirection(options.locale);
+  if (options.fontScale) applyFontScale(options.fontScale);
   removeResetParameter();
   Object.assign(window, { fakeServices: services });
   // The browser's own image drag would cancel a swipe made with a mouse.

@@ -21,6 +21,7 @@ const parametersSchema = v.object({
   // Expo's dev server answers a URL that has a `platform` parameter with a manifest instead of the page.
   os: v.optional(v.picklist(['ios', 'android']), 'ios'),
   locale: v.optional(v.string(), 'en-US'),
+  fontScale: v.optional(v.pipe(v.string(), v.decimal(), v.transform(Number))),
   access: v.optional(v.picklist(['full', 'restricted'])),
   reset: v.optional(v.string()),
 });

@@ -65,9 +65,11 @@ export class FakeShareService implements ShareService {
     try {
       await this.calls.presentShareSheet.interceptCall(file.assetId);
       await this.shareSheet.requestAnswer(file);
-    } finally {
-      // On Android the receiver may still be reading the file, so it stays until it expires.
-      if (this.library.platform === 'ios') this.temporaryFiles.delete(file);
+    } catch (error) {
+      this.temporaryFiles.delete(file);
+      throw error;
     }
+    // On Android the receiver may still be reading the file, so it stays until it expires.
+    if (this.library.platform === 'ios') this.temporaryFiles.delete(file);
   }
 }
