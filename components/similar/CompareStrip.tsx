@@ -24,7 +24,6 @@ interface CompareStripProps {
 function StripCell({ member, memberCount, isShown, onPress }: StripCellProps) {
   return (
     <ScalePressable
-      testID={`strip-${member.item.id}`}
       aria-label={useMemberLabel(member, memberCount)}
       aria-selected={isShown}
       onPress={onPress}

@@ -15,7 +15,7 @@ interface SimilarHeaderProps {
   groups: UnresolvedGroup[];
 }
 
-function HeaderAction({ status }: { status: ScanStatus }) {
+function HeaderAction({ status, groups }: SimilarHeaderProps) {
   const { formatMessage } = useLocalization();
   const { openReview } = useAppNavigation();
   const startScan = useScanStore((state) => state.startScan);
@@ -24,7 +24,7 @@ function HeaderAction({ status }: { status: ScanStatus }) {
 
   if (status === 'scanning') return <IconButton icon="pause" label={formatMessage('scan.pause')} onPress={pauseScan} />;
   if (status === 'paused') return <IconButton icon="play" label={formatMessage('scan.resume')} onPress={startScan} />;
-  if (!hasAsideItems) return null;
+  if (!hasAsideItems || groups.length === 0) return null;
   return (
     <IconButton
       icon="file-tray-full-outline"
@@ -44,7 +44,7 @@ export default function SimilarHeader({ status, groups }: SimilarHeaderProps) {
     <StackHeader
       title={formatMessage('similar.title')}
       subtitle={groups.length > 0 ? summary : undefined}
-      action={<HeaderAction status={status} />}
+      action={<HeaderAction status={status} groups={groups} />}
     >
       {(status === 'scanning' || status === 'paused' || status === 'failed') && <ScanProgressPanel status={status} />}
       <SkippedNote />
