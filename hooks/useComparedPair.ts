@@ -13,7 +13,7 @@ export function useComparedPair(members: MarkedMember[]) {
 
   const swapMembers = () => setSelectedIds({ firstId: second.item.id, secondId: first.item.id });
 
-  /** Shows `assetId` second. If it is already shown, the two change places. */
+  /** Shows `assetId` second. If it is already shown, the two are swapped. */
   function selectMember(assetId: string): void {
     if (assetId === first.item.id || assetId === second.item.id) swapMembers();
     else setSelectedIds({ firstId: first.item.id, secondId: assetId });

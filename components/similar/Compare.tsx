@@ -27,7 +27,7 @@ export default function Compare({ group }: { group: UnresolvedGroup }) {
   const applyMarks = useApplyMarks();
   const zoom = useZoomState();
 
-  const showsFileDetails = group.kind === 'copies' || first.item.width !== second.item.width;
+  const showsFileDetails = !zoom.isZoomed && (group.kind === 'copies' || first.item.width !== second.item.width);
   const paneProps = { zoom, showsFileDetails, memberCount: members.length, onToggleMark: toggleMark };
 
   function applyGroup(): void {
