@@ -58,6 +58,7 @@ export function usePlayback(item: MediaItem, isActive: boolean, isLocal: boolean
     );
   }, [isEnabled, attemptIndex, mediaContent, id, mediaType, store, reportLoad, reportError]);
 
+  // Press-and-hold on a Live Photo. The caller attaches `gestures` to the picture.
   const holdGesture = useLongPressGesture({
     testID: `hold-${id}`,
     runOnJS: true,

@@ -44,7 +44,7 @@ export function createFavoriteStore(mediaLibrary: MediaLibraryService, librarySt
       }
     }
 
-    /** A listing that contradicts an override either predates the write or has another app's change. A new read tells. */
+    /** Reads each flag whose listed value contradicts its override: the listing is stale, or another app wrote it. */
     async function resolveConflicts(): Promise<void> {
       const conflictingIds = [...get().overrides]
         .filter(

@@ -14,7 +14,7 @@ interface PlayerCallbacks {
   onCreate(player: VideoPlayer): void;
   /** Called just before the player is released. */
   onRelease(): void;
-  /** Called once, when a player is first ready to play. */
+  /** Called whenever the player becomes ready, as after iOS reloads one that failed in the background. */
   onReady(): void;
   /** Called if no clip can be played, or if the player fails after `onReady`. */
   onError(): void;
@@ -44,7 +44,7 @@ export function loadPlayer(mediaContent: MediaContentService, asset: PlayableAss
         logError(`Playing ${asset.id} failed`, error);
         if (isReady) callbacks.onError();
         else void loadNextClip();
-      } else if (status === 'readyToPlay' && !isReady) {
+      } else if (status === 'readyToPlay') {
         isReady = true;
         callbacks.onReady();
       }

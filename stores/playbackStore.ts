@@ -16,7 +16,7 @@ export interface PlaybackStoreState {
   isScrubbing: boolean;
   /** The caller releases `player`, after `detachPlayer`. */
   attachPlayer(player: VideoPlayer): void;
-  /** Starts to control the attached player, which must be ready to play. */
+  /** Starts to control the attached player, which must be ready to play. Further calls do nothing. */
   activatePlayer(): void;
   detachPlayer(): void;
   playFromStart(): void;
@@ -75,7 +75,7 @@ export function createPlaybackStore(listedDurationSec: number | null): PlaybackS
 
       activatePlayer() {
         const { player } = get();
-        if (!player) return;
+        if (!player || player === activePlayer) return;
         activePlayer = player;
         player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
         if (get().positionSec > 0) player.currentTime = get().positionSec;

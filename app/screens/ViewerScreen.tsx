@@ -8,6 +8,7 @@ import ViewerPage from '@/components/viewer/ViewerPage';
 import { palette } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useFocusedDecisions, useFocusedIndex } from '@/hooks/focusedSelectors';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useViewerPager } from '@/hooks/useViewerPager';
 import { getItemsByIds } from '@/lib/collections/collectionItems';
 import type { RootStackParamList } from '@/types/navigation.types';
@@ -15,7 +16,7 @@ import type { RootStackParamList } from '@/types/navigation.types';
 export default function ViewerScreen({ route, navigation }: NativeStackScreenProps<RootStackParamList, 'Viewer'>) {
   const { assetIds, initialIndex, origin } = route.params;
   const isFromReview = origin === 'review';
-  const { formatMessage, formatDateTime } = useLocalization();
+  const { formatMessage, formatMonth, formatDateTime } = useLocalization();
   const libraryIndex = useFocusedIndex();
   const decisions = useFocusedDecisions();
   const items = useMemo(
@@ -32,7 +33,9 @@ export default function ViewerScreen({ route, navigation }: NativeStackScreenPro
   }, [pageCount, closeViewer]);
 
   const item = items.at(pageIndex);
-  const positionLabel = formatMessage('viewer.position', { position: pageIndex + 1, totalCount: pageCount });
+  const positionLabel =
+    item && isFromReview ? formatMessage('viewer.position', { position: pageIndex + 1, totalCount: pageCount }) : null;
+  useAnnouncement(positionLabel);
   const mountedIndices = [pageIndex - 1, pageIndex, pageIndex + 1].filter((index) => index >= 0 && index < pageCount);
 
   const header = item && (
@@ -40,8 +43,8 @@ export default function ViewerScreen({ route, navigation }: NativeStackScreenPro
       <StackHeader
         isPlain
         dismissal="close"
-        title={formatDateTime(item.creationTime)}
-        subtitle={isFromReview ? positionLabel : undefined}
+        title={positionLabel ?? formatMonth(item.monthKey)}
+        subtitle={formatDateTime(item.creationTime)}
       />
     </ViewerBar>
   );

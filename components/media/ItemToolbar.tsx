@@ -31,7 +31,7 @@ export default function ItemToolbar({ item, children }: ItemToolbarProps) {
           </Text>
         )}
         {detail !== null && (
-          <Text variant="caption" color={palette.steelLight}>
+          <Text variant="caption" color={palette.steelLight} numberOfLines={1} adjustsFontSizeToFit>
             {detail}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Icon, Text } from '@/components/ui';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '@/components/ui/Text';
 import { palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
@@ -23,10 +24,11 @@ interface LoadNoticeProps {
 /** Says why an image or a clip is not shown. Touches outside its button reach the item under it. */
 export default function LoadNotice({ state, subject, onRetry }: LoadNoticeProps) {
   const { formatMessage } = useLocalization();
-  const { isLargeText } = useLayoutClass();
+  const { isShort, isLargeText } = useLayoutClass();
+  const isStacked = isLargeText && !isShort;
   const isUnreadable = state === 'unreadable';
   return (
-    <View style={[styles.notice, !isLargeText && styles.row]}>
+    <View style={[styles.notice, !isStacked && styles.row]}>
       <View accessible aria-live="polite" style={[styles.row, styles.message]}>
         {state === 'downloading' ? (
           <ActivityIndicator color={palette.white} />
@@ -38,7 +40,11 @@ export default function LoadNotice({ state, subject, onRetry }: LoadNoticeProps)
           />
         )}
         <View style={styles.texts}>
-          <Text variant="label" color={palette.white}>
+          <Text
+            variant="label"
+            color={palette.white}
+            maxFontSizeMultiplier={isShort ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
+          >
             {formatMessage(isUnreadable ? UNREADABLE_TITLE_KEYS[subject] : `media.${state}Title`)}
           </Text>
           {!isLargeText && (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { useLocalThumbnail } from '@/hooks/mediaContentHooks';
 import AssetImage from './AssetImage';
 import MediaImage from './MediaImage';
@@ -10,15 +10,23 @@ interface PreviewImageProps {
   assetId: string;
   fallbackPixelSize: number;
   blurRadius?: number;
+  /** Shows only the local thumbnail, which never downloads. */
+  isLocalOnly?: boolean;
 }
 
 /** A cropped image. While it is overdue, as for a cloud item when offline, the local thumbnail shows instead. */
-export default function PreviewImage({ assetId, fallbackPixelSize, blurRadius }: PreviewImageProps) {
+export default function PreviewImage({
+  assetId,
+  fallbackPixelSize,
+  blurRadius,
+  isLocalOnly = false,
+}: PreviewImageProps) {
   const [overdueId, setOverdueId] = useState<string | null>(null);
-  const thumbnail = useLocalThumbnail(assetId, fallbackPixelSize, overdueId === assetId);
+  const thumbnail = useLocalThumbnail(assetId, fallbackPixelSize, isLocalOnly || overdueId === assetId);
 
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  useEffect(() => {
+  // A passive effect could start the timer after a cached image has already loaded.
+  useLayoutEffect(() => {
     timer.current = setTimeout(() => setOverdueId(assetId), FALLBACK_DELAY_MS);
     return () => clearTimeout(timer.current);
   }, [assetId]);
@@ -31,13 +39,15 @@ export default function PreviewImage({ assetId, fallbackPixelSize, blurRadius }:
   return (
     <>
       {thumbnail && <MediaImage testID="preview-fallback" source={thumbnail} blurRadius={blurRadius} />}
-      <AssetImage
-        assetId={assetId}
-        recyclingKey={assetId}
-        blurRadius={blurRadius}
-        autoplay={false}
-        onLoad={handleLoad}
-      />
+      {!isLocalOnly && (
+        <AssetImage
+          assetId={assetId}
+          recyclingKey={assetId}
+          blurRadius={blurRadius}
+          autoplay={false}
+          onLoad={handleLoad}
+        />
+      )}
     </>
   );
 }

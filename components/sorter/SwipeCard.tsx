@@ -57,7 +57,7 @@ function SwipeCard(props: SwipeCardProps) {
   return (
     <View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, !isTop && styles.inert]}>
       <Animated.View testID={`card-${item.id}`} style={[styles.card, cardStyle]}>
-        {/* A sibling of the content: a parent would hide the playback controls from screen readers and drag with them. */}
+        {/* Not a parent of the content, so that screen readers reach its controls and a scrub starts no drag. */}
         <GestureDetector gesture={gesture}>
           <View
             accessible

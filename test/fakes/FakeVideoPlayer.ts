@@ -86,6 +86,12 @@ export class FakeVideoPlayer {
     return { remove: () => this.subscriptions.delete(subscription) };
   }
 
+  setStatus(status: VideoPlayerStatus): void {
+    this.status = status;
+    this.emitEvent('statusChange', { status });
+    this.updatePlaying();
+  }
+
   private assertNotReleased(): void {
     if (this.isReleased) throw new Error(`The player of ${this.uri} was used after its release`);
   }
@@ -94,12 +100,6 @@ export class FakeVideoPlayer {
     for (const subscription of [...this.subscriptions]) {
       if (subscription.eventName === eventName) subscription.listener(payload);
     }
-  }
-
-  private setStatus(status: VideoPlayerStatus): void {
-    this.status = status;
-    this.emitEvent('statusChange', { status });
-    this.updatePlaying();
   }
 
   private updatePlaying(): void {
