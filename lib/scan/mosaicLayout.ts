@@ -15,6 +15,8 @@ export interface MosaicLayout {
 const FEATURED_COLUMN_COUNT = 4;
 /** The first cell of a large group covers this many columns and rows. */
 const FEATURED_SPAN = 2;
+/** The featured cell and those beside it. */
+const UPPER_CELL_COUNT = 1 + FEATURED_SPAN * (FEATURED_COLUMN_COUNT - FEATURED_SPAN);
 
 function createRow(cellWidths: number[], height: number, y = 0): Frame[] {
   let x = 0;
@@ -35,6 +37,20 @@ function createFeaturedGrid(cellCount: number, columnCount: number): Frame[] {
   return frames;
 }
 
+/** Spreads `cellCount` cells evenly over full-width rows below the featured cell, so that no row has a gap. */
+function createLowerRows(cellCount: number): Frame[] {
+  const frames: Frame[] = [];
+  let y = FEATURED_SPAN;
+  for (let rowCount = Math.ceil(cellCount / FEATURED_COLUMN_COUNT); rowCount > 0; rowCount--) {
+    const rowCellCount = Math.ceil((cellCount - frames.length) / rowCount);
+    const cellWidth = FEATURED_COLUMN_COUNT / rowCellCount;
+    const rowHeight = Math.sqrt(cellWidth);
+    frames.push(...createRow(Array<number>(rowCellCount).fill(cellWidth), rowHeight, y));
+    y += rowHeight;
+  }
+  return frames;
+}
+
 function createFrames(cellCount: number, isFirstCellWide: boolean): Frame[] {
   switch (cellCount) {
     case 2:
@@ -43,8 +59,13 @@ function createFrames(cellCount: number, isFirstCellWide: boolean): Frame[] {
       return isFirstCellWide ? createFeaturedGrid(cellCount, FEATURED_SPAN + 1) : createRow([1, 1, 1], 1.22);
     case 4:
       return [...createRow([1, 1], 0.75), ...createRow([1, 1], 0.75, 0.75)];
+    case 6:
+      return createFeaturedGrid(cellCount, FEATURED_SPAN + 1);
     default:
-      return createFeaturedGrid(cellCount, FEATURED_COLUMN_COUNT);
+      return [
+        ...createFeaturedGrid(UPPER_CELL_COUNT, FEATURED_COLUMN_COUNT),
+        ...createLowerRows(cellCount - UPPER_CELL_COUNT),
+      ];
   }
 }
 
