@@ -1,7 +1,6 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getAnimatedStyle } from 'react-native-reanimated';
 import { DOUBLE_TAP_ZOOM_SCALE } from '@/constants/media';
 import { getItemIds } from '@/lib/library/mediaItems';
 import { advanceTime, changeDevice, getCell, pressButton, pressElement } from '@/test/support/appDriver';
@@ -54,8 +53,8 @@ test('a double tap on one photo zooms the other', async () => {
   });
   await advanceTime();
 
-  expect(getAnimatedStyle(screen.getByTestId(`zoom-${secondId}-content`))).toMatchObject({
-    transform: expect.arrayContaining([{ scale: DOUBLE_TAP_ZOOM_SCALE }]),
+  expect(screen.getByTestId(`zoom-${secondId}-content`)).toHaveAnimatedStyle({
+    transform: [{ translateX: 0 }, { translateY: 0 }, { scale: DOUBLE_TAP_ZOOM_SCALE }],
   });
 });
 
