@@ -1,6 +1,10 @@
 import type { Decision } from '@/types/decision.types';
 import type { ShardFormat } from './ShardedMap';
 
+function isFiniteNumber(value: unknown): value is number {
+  return Number.isFinite(value);
+}
+
 export const DECISION_FORMAT: ShardFormat<Decision> = {
   keyPrefix: 'decisions',
   shardCount: 256,
@@ -17,9 +21,9 @@ export const DECISION_FORMAT: ShardFormat<Decision> = {
       typeof assetId === 'string' &&
       (choice === 'keep' || choice === 'aside') &&
       typeof monthKey === 'string' &&
-      typeof decidedAt === 'number' &&
+      isFiniteNumber(decidedAt) &&
       (fingerprint === null || typeof fingerprint === 'string') &&
-      (missingSince === null || typeof missingSince === 'number');
+      (missingSince === null || isFiniteNumber(missingSince));
     return isValid ? [assetId, { choice, monthKey, decidedAt, fingerprint, missingSince }] : null;
   },
 };

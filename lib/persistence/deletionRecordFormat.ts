@@ -2,16 +2,19 @@ import * as v from 'valibot';
 import type { DeletionRecord } from '@/types/deletion.types';
 import type { ShardFormat } from './ShardedMap';
 
+const finiteNumberSchema = v.pipe(v.number(), v.finite());
+const countSchema = v.pipe(finiteNumberSchema, v.minValue(0));
+
 const storedEntrySchema = v.tuple([
   v.string(),
   v.object({
     status: v.picklist(['pending', 'completed']),
-    deletedAt: v.number(),
+    deletedAt: finiteNumberSchema,
     accessState: v.picklist(['notDetermined', 'denied', 'restricted', 'limited', 'full']),
     assets: v.array(
-      v.object({ assetId: v.string(), fingerprint: v.nullable(v.string()), byteCount: v.nullable(v.number()) }),
+      v.object({ assetId: v.string(), fingerprint: v.nullable(v.string()), byteCount: v.nullable(countSchema) }),
     ),
-    expiredTotal: v.nullable(v.object({ itemCount: v.number(), byteCount: v.number(), unknownCount: v.number() })),
+    expiredTotal: v.nullable(v.object({ itemCount: countSchema, byteCount: countSchema, unknownCount: countSchema })),
   }),
 ]);
 

@@ -6,7 +6,7 @@ export const PREFERENCES_KEY = 'preferences';
 export const SCHEMA_VERSION = 1;
 
 const preferencesSchema = v.object({
-  schemaVersion: v.fallback(v.number(), SCHEMA_VERSION),
+  schemaVersion: v.fallback(v.pipe(v.number(), v.finite()), SCHEMA_VERSION),
   filter: v.fallback(v.picklist(['all', 'photo', 'video']), 'all'),
   lastMonthKey: v.fallback(v.nullable(v.string()), null),
   isSoundEnabled: v.fallback(v.boolean(), false),
