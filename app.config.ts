@@ -1,15 +1,22 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
+import englishCatalogue from './locales/catalogues/en.json';
 import { version } from './package.json';
 
 const APPLICATION_ID = 'app.rollsift';
 /** Both stores require a higher number for each upload. */
 const BUILD_NUMBER = 1;
 const NAVY = '#1A3A52';
+
+const CATALOGUE_DIRECTORY = path.join(__dirname, 'locales/catalogues');
 const SUPPORTED_LOCALES = ['en', 'ja', 'ko', 'zh-Hans', 'zh-Hant', 'es', 'fr', 'de', 'it', 'pt-BR', 'ru', 'ar', 'hi'];
-const PHOTOS_PERMISSION_TEXT =
-  'Rollsift shows your photos and videos so you can choose which to keep. Everything happens on this device.';
-/** iOS terminates an app without this text when the user chooses Save Image or Save Video in the share sheet. */
-const SAVE_PHOTOS_PERMISSION_TEXT = 'Rollsift adds a copy to your library only when you choose to save one.';
+
+/** iOS terminates an app without the Add text when the user chooses Save Image or Save Video in the share sheet. */
+function readPermissionTexts(languageTag: string) {
+  const catalogueText = readFileSync(path.join(CATALOGUE_DIRECTORY, `${languageTag}.json`), 'utf8');
+  return (JSON.parse(catalogueText) as typeof englishCatalogue).iosPermissions;
+}
 
 /** Declared by libraries or by the project template, for features that the app does not use. */
 const UNUSED_PERMISSIONS = [
@@ -43,6 +50,9 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   updates: { enabled: false },
+  locales: Object.fromEntries(
+    SUPPORTED_LOCALES.map((languageTag) => [languageTag, { ios: readPermissionTexts(languageTag) }]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
@@ -78,8 +88,8 @@ const config: ExpoConfig = {
     [
       'expo-media-library',
       {
-        photosPermission: PHOTOS_PERMISSION_TEXT,
-        savePhotosPermission: SAVE_PHOTOS_PERMISSION_TEXT,
+        photosPermission: englishCatalogue.iosPermissions.NSPhotoLibraryUsageDescription,
+        savePhotosPermission: englishCatalogue.iosPermissions.NSPhotoLibraryAddUsageDescription,
         granularPermissions: ['photo', 'video'],
         preventAutomaticLimitedAccessAlert: true,
       },

@@ -1,6 +1,6 @@
 import { palette } from '@/constants/theme';
 import { useServices } from '@/contexts';
-import type { MessageKey } from '@/locales/catalogue';
+import type { MessageKey } from '@/locales/messages.types';
 import type { SizeTotal } from '@/types/media.types';
 import type { DiskSpace } from '@/types/services.types';
 import { useFocusedIndex, useFocusedSizes } from './focusedSelectors';

@@ -1,14 +1,15 @@
 import { I18n } from 'i18n-js';
 import type { DevicePlatform } from '@/types/services.types';
-import type { FormatMessage } from './catalogue';
 import { createDateFormatters } from './dateFormatters';
 import { LANGUAGES, type LanguageTag } from './languages';
+import type { FormatMessage } from './messages.types';
 import { createSizeFormatters } from './sizeFormatters';
 
 export type Localization = ReturnType<typeof createLocalization>;
 
 export function createLocalization(languageTag: LanguageTag, uses24HourClock: boolean, platform: DevicePlatform) {
-  const { catalogue, getPluralCategory, usesBundledFonts, direction } = LANGUAGES[languageTag];
+  const { catalogue, getPluralCategory, script } = LANGUAGES[languageTag];
+  const direction: 'ltr' | 'rtl' = script === 'Arab' ? 'rtl' : 'ltr';
   const numberFormat = new Intl.NumberFormat(languageTag);
   const formatNumber = (value: number) => numberFormat.format(value);
 
@@ -29,7 +30,8 @@ export function createLocalization(languageTag: LanguageTag, uses24HourClock: bo
   return {
     languageTag,
     direction,
-    usesBundledFonts,
+    /** Poppins and Inter together cover only the Latin script. */
+    usesBundledFonts: script === 'Latn',
     formatMessage,
     formatNumber,
     ...createDateFormatters(languageTag, uses24HourClock, formatMessage),

@@ -1,7 +1,7 @@
 import { parseMonthKey } from '@/utils/monthKeys';
 import { joinDetails } from '@/utils/text';
-import type { FormatMessage } from './catalogue';
 import type { LanguageTag } from './languages';
+import type { FormatMessage } from './messages.types';
 
 /** Month names and patterns come from the catalogue, because Hermes on iOS may format in a non-Gregorian calendar. */
 export function createDateFormatters(languageTag: LanguageTag, uses24HourClock: boolean, formatMessage: FormatMessage) {

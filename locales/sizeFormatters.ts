@@ -1,7 +1,7 @@
 import type { SizeTotal } from '@/types/media.types';
 import type { DevicePlatform } from '@/types/services.types';
 import { joinDetails } from '@/utils/text';
-import type { FormatMessage } from './catalogue';
+import type { FormatMessage } from './messages.types';
 
 /** Decimal units, as in the storage settings of both systems. */
 const UNITS = [

@@ -9,3 +9,8 @@ export function joinDetails(...parts: OptionalText[]): string {
 export function joinLabels(...parts: OptionalText[]): string {
   return parts.filter(Boolean).join(', ');
 }
+
+/** The left-to-right mark keeps the width first in right-to-left text. Returns null for unknown dimensions. */
+export function formatDimensions({ width, height }: { width: number; height: number }): string | null {
+  return width > 0 && height > 0 ? `\u200e${width} × ${height}` : null;
+}

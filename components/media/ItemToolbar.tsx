@@ -6,6 +6,7 @@ import { useLocalization } from '@/contexts';
 import { useIsLocal } from '@/hooks/mediaContentHooks';
 import { useSizeStore } from '@/hooks/storeSelectors';
 import type { MediaItem } from '@/types/media.types';
+import { formatDimensions } from '@/utils/text';
 import FavoriteButton from './FavoriteButton';
 import ShareButton from './ShareButton';
 
@@ -19,8 +20,7 @@ export default function ItemToolbar({ item, children }: ItemToolbarProps) {
   const { formatMessage, formatBytes } = useLocalization();
   const byteCount = useSizeStore((state) => state.sizes.getByteCount(item));
   const isInCloud = useIsLocal(item.id) === false;
-  const dimensions = item.width > 0 && item.height > 0 ? `${item.width} × ${item.height}` : null;
-  const detail = isInCloud ? formatMessage('media.inCloud') : dimensions;
+  const detail = isInCloud ? formatMessage('media.inCloud') : formatDimensions(item);
 
   return (
     <View style={styles.toolbar}>

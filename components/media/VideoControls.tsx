@@ -5,7 +5,7 @@ import { COMPACT_FONT_SCALE, IconButton, ScalePressable, Text, type IconName } f
 import { layout, palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { usePreferencesStore } from '@/hooks/storeSelectors';
-import type { MessageKey } from '@/locales/catalogue';
+import type { MessageKey } from '@/locales/messages.types';
 import type { PlaybackStatus, PlaybackStore } from '@/stores/playbackStore';
 import Scrubber from './Scrubber';
 

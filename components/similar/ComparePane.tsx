@@ -8,6 +8,7 @@ import { useSizeStore } from '@/hooks/storeSelectors';
 import { useMemberLabel } from '@/hooks/useMemberLabel';
 import type { ZoomState } from '@/hooks/useZoomState';
 import type { MarkedMember } from '@/lib/scan/marks';
+import { formatDimensions } from '@/utils/text';
 import MemberBadges from './MemberBadges';
 
 interface ComparePaneProps {
@@ -24,6 +25,7 @@ export default function ComparePane({ member, memberCount, zoom, showsFileDetail
   const { formatMessage, formatBytes } = useLocalization();
   const byteCount = useSizeStore((state) => state.sizes.getByteCount(item));
   const label = useMemberLabel(member, memberCount);
+  const dimensions = formatDimensions(item);
 
   return (
     <View testID={`pane-${item.id}`} style={styles.pane}>
@@ -31,7 +33,7 @@ export default function ComparePane({ member, memberCount, zoom, showsFileDetail
       <View style={styles.overlay}>
         <View style={styles.badges}>
           <MemberBadges member={member} size="medium" />
-          {showsFileDetails && item.width > 0 && <Badge size="small" label={`${item.width} × ${item.height}`} />}
+          {showsFileDetails && dimensions && <Badge size="small" label={dimensions} />}
           {showsFileDetails && byteCount !== null && <Badge size="small" label={formatBytes(byteCount)} />}
         </View>
         <ScalePressable

@@ -4,7 +4,7 @@ import { palette, spacing } from '@/constants/theme';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import { useLocalization, useStores } from '@/contexts';
 import { useFocusedValue } from '@/hooks/focusedSelectors';
-import type { FormatMessage } from '@/locales/catalogue';
+import type { FormatMessage } from '@/locales/messages.types';
 
 function formatRemainingTime(remainingMs: number | null, formatMessage: FormatMessage): string | null {
   if (remainingMs === null) return null;

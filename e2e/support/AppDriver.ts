@@ -6,6 +6,8 @@ const DRAG_STEP_COUNT = 8;
 const FRAME_MS = 16;
 /** How long a finger rests before a release that must not count as a flick. */
 const REST_MS = 150;
+/** Chromium follows a shorter touch with a click, which would dismiss what the long press opened. */
+const LONG_PRESS_MS = 1200;
 
 /** Drives the dev entry with real touch events. */
 export class AppDriver {
@@ -85,6 +87,17 @@ export class AppDriver {
   async endDrag(): Promise<void> {
     await this.page.waitForTimeout(REST_MS);
     await this.devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
+  async longPressElement(element: Locator): Promise<void> {
+    await this.startDrag(await this.getCenter(element));
+    await this.page.waitForTimeout(LONG_PRESS_MS);
+    await this.endDrag();
+  }
+
+  async returnToForeground(): Promise<void> {
+    await this.page.evaluate(() => fakeServices.system.setForeground(false));
+    await this.page.evaluate(() => fakeServices.system.setForeground(true));
   }
 
   async dragTopCard(distanceX: number): Promise<void> {

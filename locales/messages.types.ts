@@ -1,8 +1,4 @@
-import core from './catalogues/en.json';
-import media from './catalogues/en.media.json';
-import similar from './catalogues/en.similar.json';
-
-export const englishCatalogue = { ...core, ...media, ...similar };
+import type englishCatalogue from './catalogues/en.json';
 
 type MessagePaths<Node> = {
   [Key in keyof Node & string]: Node[Key] extends string[]
