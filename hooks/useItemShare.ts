@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useLocalization, useServices, useStores } from '@/contexts';
 import type { LoadState } from '@/lib/media/loadState';
 import { shareItem } from '@/lib/media/shareItem';
-import type { MessageKey } from '@/locales/catalogue';
+import type { MessageKey } from '@/locales/messages.types';
 import type { MediaItem } from '@/types/media.types';
 
 const FAILURE_MESSAGE_KEYS: Partial<Record<LoadState, MessageKey>> = {

@@ -3,6 +3,7 @@ import type { DevicePlatform } from '@/types/services.types';
 import { createDateFormatters } from './dateFormatters';
 import { LANGUAGES, type LanguageTag } from './languages';
 import type { FormatMessage } from './messages.types';
+import { createNumberFormat } from './numberFormat';
 import { createSizeFormatters } from './sizeFormatters';
 
 export type Localization = ReturnType<typeof createLocalization>;
@@ -10,7 +11,7 @@ export type Localization = ReturnType<typeof createLocalization>;
 export function createLocalization(languageTag: LanguageTag, uses24HourClock: boolean, platform: DevicePlatform) {
   const { catalogue, getPluralCategory, script } = LANGUAGES[languageTag];
   const direction: 'ltr' | 'rtl' = script === 'Arab' ? 'rtl' : 'ltr';
-  const numberFormat = new Intl.NumberFormat(languageTag);
+  const numberFormat = createNumberFormat(languageTag);
   const formatNumber = (value: number) => numberFormat.format(value);
 
   const i18n = new I18n({ [languageTag]: catalogue }, { locale: languageTag });

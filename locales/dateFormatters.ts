@@ -2,11 +2,12 @@ import { parseMonthKey } from '@/utils/monthKeys';
 import { joinDetails } from '@/utils/text';
 import type { LanguageTag } from './languages';
 import type { FormatMessage } from './messages.types';
+import { createNumberFormat } from './numberFormat';
 
 /** Month names and patterns come from the catalogue, because Hermes on iOS may format in a non-Gregorian calendar. */
 export function createDateFormatters(languageTag: LanguageTag, uses24HourClock: boolean, formatMessage: FormatMessage) {
-  const plainNumber = new Intl.NumberFormat(languageTag, { useGrouping: false });
-  const paddedNumber = new Intl.NumberFormat(languageTag, { minimumIntegerDigits: 2 });
+  const plainNumber = createNumberFormat(languageTag, { useGrouping: false });
+  const paddedNumber = createNumberFormat(languageTag, { minimumIntegerDigits: 2 });
 
   function formatDate(date: Date): string {
     return formatMessage('dates.date', {

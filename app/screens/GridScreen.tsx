@@ -4,6 +4,9 @@ import Screen from '@/components/common/Screen';
 import StackHeader from '@/components/common/StackHeader';
 import CollectionGrid from '@/components/grid/CollectionGrid';
 import GridActions from '@/components/grid/GridActions';
+import SortAgainMenu from '@/components/grid/SortAgainMenu';
+import { Text } from '@/components/ui';
+import { palette } from '@/constants/theme';
 import { useCollectionItems } from '@/hooks/useCollectionItems';
 import { useCollectionTitle } from '@/hooks/useCollectionTitle';
 import { useGridSelection } from '@/hooks/useGridSelection';
@@ -18,12 +21,18 @@ export default function GridScreen({ route }: NativeStackScreenProps<RootStackPa
   const summary = useSelectionSummary(selection.selectedItems, items.length);
   if (items.length === 0) return <EmptyCollection collection={collection} />;
 
+  const sortAgainMenu = selection.canSortAgain && <SortAgainMenu onSortAgain={selection.sortAgain} />;
+  // The summary has its own row: if it wrapped during a drag, the grid would move under the finger.
+  const header = (
+    <StackHeader title={title} action={sortAgainMenu}>
+      <Text variant="labelSmall" color={palette.steelPale} isCentered>
+        {summary}
+      </Text>
+    </StackHeader>
+  );
+
   return (
-    <Screen
-      testID="grid"
-      header={<StackHeader title={title} subtitle={summary} />}
-      footer={<GridActions selection={selection} />}
-    >
+    <Screen testID="grid" header={header} footer={<GridActions selection={selection} />}>
       <CollectionGrid
         items={items}
         showsSize={collection.kind === 'largest'}

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import LibraryPlaceholder from '@/components/common/LibraryPlaceholder';
 import Screen from '@/components/common/Screen';
+import CollectionTiles from '@/components/months/CollectionTiles';
 import MonthList from '@/components/months/MonthList';
 import { MonthRowSkeleton } from '@/components/months/MonthRow';
 import MonthsHeader from '@/components/months/MonthsHeader';
-import { EmptyState } from '@/components/ui';
-import { layout, spacing } from '@/constants/theme';
+import { EmptyState, Skeleton } from '@/components/ui';
+import { layout, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useIsAccessLimited, useLibraryStore } from '@/hooks/storeSelectors';
 import { useAccessActions } from '@/hooks/useAccessActions';
@@ -34,6 +35,9 @@ function MonthsContent() {
   return (
     <LibraryPlaceholder>
       <View style={styles.skeleton}>
+        <CollectionTiles />
+        <Skeleton style={styles.filterSkeleton} />
+        <Skeleton style={styles.yearSkeleton} />
         {Array.from({ length: SKELETON_ROW_COUNT }, (_, index) => (
           <MonthRowSkeleton key={index} />
         ))}
@@ -52,4 +56,6 @@ export default function MonthsScreen() {
 
 const styles = StyleSheet.create({
   skeleton: { ...layout.contentColumn, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+  filterSkeleton: { height: layout.minTouchTarget, marginTop: spacing.md, borderRadius: radius.pill },
+  yearSkeleton: { width: 52, height: 16, marginTop: spacing.lg, marginBottom: spacing.md },
 });

@@ -1,8 +1,8 @@
 import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Screen from '@/components/common/Screen';
 import ScreenFooter from '@/components/common/ScreenFooter';
+import StatusBarSpacer from '@/components/common/StatusBarSpacer';
 import GateIllustration from '@/components/gate/GateIllustration';
 import { Button, Card, ListRow, Text } from '@/components/ui';
 import { layout, spacing } from '@/constants/theme';
@@ -22,7 +22,6 @@ export default function PermissionGateScreen() {
   const { colors } = useTheme();
   const { formatMessage } = useLocalization();
   const { isShort } = useLayoutClass();
-  const insets = useSafeAreaInsets();
   const { requestAccess, openSettings } = useAccessActions();
   const isRefused = useAccessStore((state) => state.access?.state !== 'notDetermined');
   const canAskAgain = useAccessStore((state) => state.access?.canAskAgain);
@@ -45,7 +44,7 @@ export default function PermissionGateScreen() {
   );
 
   return (
-    <Screen testID="permission-gate" header={<View style={{ height: insets.top }} />} footer={footer}>
+    <Screen testID="permission-gate" header={<StatusBarSpacer />} footer={footer}>
       <StatusBar style="auto" />
       <ScrollView bounces={false} contentContainerStyle={[styles.content, { gap: isShort ? spacing.sm : spacing.lg }]}>
         <GateIllustration />

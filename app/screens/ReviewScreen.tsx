@@ -1,8 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useCallback } from 'react';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import InputBlocker from '@/components/common/InputBlocker';
 import LibraryPlaceholder from '@/components/common/LibraryPlaceholder';
 import Screen from '@/components/common/Screen';
+import StatusBarSpacer from '@/components/common/StatusBarSpacer';
 import TabHeader from '@/components/common/TabHeader';
 import GridSkeleton from '@/components/grid/GridSkeleton';
 import DeletionDialog from '@/components/review/DeletionDialog';
@@ -10,10 +12,12 @@ import ReviewActions from '@/components/review/ReviewActions';
 import ReviewGrid from '@/components/review/ReviewGrid';
 import ReviewHeader from '@/components/review/ReviewHeader';
 import { EmptyState } from '@/components/ui';
+import { palette } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useDeletionStore, useIsLibraryReady } from '@/hooks/storeSelectors';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useDeletionFlow } from '@/hooks/useDeletionFlow';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useReviewSelection } from '@/hooks/useReviewSelection';
 import { getItemIds } from '@/lib/library/mediaItems';
 import type { ReviewFilters } from '@/lib/review/reviewSections';
@@ -21,6 +25,7 @@ import type { MediaItem } from '@/types/media.types';
 import type { TabParamList } from '@/types/navigation.types';
 
 const DEFAULT_FILTERS: ReviewFilters = { monthKey: null, mediaFilter: 'all' };
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 export default function ReviewScreen({
   route,
@@ -36,6 +41,8 @@ export default function ReviewScreen({
   const { visibleItems, selectedItems } = selection;
   const hasAsideItems = isReady && selection.allSections.length > 0;
   const hasVisibleItems = isReady && visibleItems.length > 0;
+  // In a short window, a fixed header and the actions would leave no room for the grid.
+  const isHeaderInGrid = useLayoutClass().isShort && hasVisibleItems;
 
   const previewItem = useCallback(
     (item: MediaItem) =>
@@ -45,6 +52,12 @@ export default function ReviewScreen({
         origin: 'review',
       }),
     [navigation, visibleItems],
+  );
+
+  const header = hasAsideItems ? (
+    <ReviewHeader selection={selection} filters={filters} onFiltersChange={setParams} />
+  ) : (
+    <TabHeader title={formatMessage('review.title')} />
   );
 
   function renderContent() {
@@ -58,7 +71,8 @@ export default function ReviewScreen({
     if (hasVisibleItems) {
       return (
         <ReviewGrid
-          key={`${filters.monthKey}-${filters.mediaFilter}`}
+          filters={filters}
+          header={isHeaderInGrid && <SafeAreaInsetsContext value={NO_INSETS}>{header}</SafeAreaInsetsContext>}
           sections={selection.sections}
           deselectedIds={selection.deselectedIds}
           onToggle={selection.toggleItem}
@@ -80,11 +94,6 @@ export default function ReviewScreen({
     );
   }
 
-  const header = hasAsideItems ? (
-    <ReviewHeader selection={selection} filters={filters} onFiltersChange={setParams} />
-  ) : (
-    <TabHeader title={formatMessage('review.title')} />
-  );
   const footer = hasVisibleItems && (
     <ReviewActions
       selectedItems={selectedItems}
@@ -94,7 +103,11 @@ export default function ReviewScreen({
   );
 
   return (
-    <Screen testID="review" header={header} footer={footer}>
+    <Screen
+      testID="review"
+      header={isHeaderInGrid ? <StatusBarSpacer backgroundColor={palette.navy} /> : header}
+      footer={footer}
+    >
       {renderContent()}
       {deletion.dialog && (
         <DeletionDialog {...deletion.dialog} onConfirm={deletion.confirmDialog} onDismiss={deletion.dismissDialog} />

@@ -38,29 +38,20 @@ export default function GridActions({ selection }: { selection: GridSelection })
           />
         )}
       </View>
-      {selection.canSortAgain && !hasSelection ? (
-        <Button
-          variant="outline"
-          icon="refresh"
-          label={formatMessage('grid.sortAgain')}
-          onPress={selection.sortAgain}
-        />
-      ) : (
-        <DirectionalView direction="ltr">
-          <ButtonRow>
-            {(['aside', 'keep'] as const).map((choice) => (
-              <Button
-                key={choice}
-                variant={choice}
-                icon={CHOICE_ICONS[choice]}
-                label={formatMessage(choice === 'keep' ? 'choices.keep' : 'grid.setAside')}
-                isDisabled={!hasSelection}
-                onPress={() => selection.decideSelection(choice)}
-              />
-            ))}
-          </ButtonRow>
-        </DirectionalView>
-      )}
+      <DirectionalView direction="ltr">
+        <ButtonRow>
+          {(['aside', 'keep'] as const).map((choice) => (
+            <Button
+              key={choice}
+              variant={choice}
+              icon={CHOICE_ICONS[choice]}
+              label={formatMessage(choice === 'keep' ? 'choices.keep' : 'grid.setAside')}
+              isDisabled={!hasSelection}
+              onPress={() => selection.decideSelection(choice)}
+            />
+          ))}
+        </ButtonRow>
+      </DirectionalView>
       <Text variant="caption" color={colors.mutedText} isCentered>
         {formatMessage(hasSelection ? 'grid.selectAllNote' : 'grid.hint')}
       </Text>

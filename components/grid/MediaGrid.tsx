@@ -14,6 +14,8 @@ interface GridSection<Item> {
 interface MediaGridProps<Item> {
   sections: GridSection<Item>[];
   renderCell(item: Item): ReactNode;
+  /** Scrolls away above the grid. */
+  header?: ReactNode;
   listRef?: Ref<FlashListRef<GridRow<Item>>>;
 }
 
@@ -28,6 +30,7 @@ function createRows<Item extends { id: string }>(sections: GridSection<Item>[], 
 export default function MediaGrid<Item extends { id: string }>({
   sections,
   renderCell,
+  header,
   listRef,
 }: MediaGridProps<Item>) {
   const { columnCount, cellSize } = getGridGeometry(useWindowDimensions().width);
@@ -56,11 +59,13 @@ export default function MediaGrid<Item extends { id: string }>({
       getItemType={(row) => ('header' in row ? 'header' : 'cells')}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: GRID_PADDING, paddingBottom: GRID_GAP },
+  content: { paddingBottom: GRID_GAP },
+  header: { paddingBottom: GRID_PADDING },
   row: { flexDirection: 'row', gap: GRID_GAP, paddingHorizontal: GRID_PADDING, paddingBottom: GRID_GAP },
 });

@@ -1,6 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Icon, Text } from '@/components/ui';
-import { COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '@/components/ui/Text';
 import { palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
@@ -24,11 +23,11 @@ interface LoadNoticeProps {
 /** Says why an image or a clip is not shown. Touches outside its button reach the item under it. */
 export default function LoadNotice({ state, subject, onRetry }: LoadNoticeProps) {
   const { formatMessage } = useLocalization();
-  const { isShort, isLargeText } = useLayoutClass();
-  const isStacked = isLargeText && !isShort;
+  const { isShort } = useLayoutClass();
   const isUnreadable = state === 'unreadable';
+  const canRetry = isUnreadable || state === 'cloudError';
   return (
-    <View style={[styles.notice, !isStacked && styles.row]}>
+    <View style={[styles.row, styles.notice]}>
       <View accessible aria-live="polite" style={[styles.row, styles.message]}>
         {state === 'downloading' ? (
           <ActivityIndicator color={palette.white} />
@@ -40,22 +39,18 @@ export default function LoadNotice({ state, subject, onRetry }: LoadNoticeProps)
           />
         )}
         <View style={styles.texts}>
-          <Text
-            variant="label"
-            color={palette.white}
-            maxFontSizeMultiplier={isShort ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
-          >
+          <Text variant="label" color={palette.white}>
             {formatMessage(isUnreadable ? UNREADABLE_TITLE_KEYS[subject] : `media.${state}Title`)}
           </Text>
-          {!isLargeText && (
+          {!isShort && state !== 'cloudError' && (
             <Text variant="caption" color={palette.white}>
               {formatMessage(isUnreadable ? 'media.unreadableDetail' : 'media.previewDetail')}
             </Text>
           )}
         </View>
       </View>
-      {(isUnreadable || state === 'cloudError') && (
-        <Button size="small" isPill label={formatMessage('common.retry')} onPress={onRetry} />
+      {canRetry && (
+        <Button size="small" isPill label={formatMessage('common.retry')} onPress={onRetry} style={styles.retry} />
       )}
     </View>
   );
@@ -63,6 +58,7 @@ export default function LoadNotice({ state, subject, onRetry }: LoadNoticeProps)
 
 const styles = StyleSheet.create({
   notice: {
+    flexWrap: 'wrap',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.card,
@@ -71,5 +67,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   message: { flexGrow: 1, flexShrink: 1, gap: spacing.md, pointerEvents: 'none' },
+  retry: { flexGrow: 1 },
   texts: { flexShrink: 1 },
 });

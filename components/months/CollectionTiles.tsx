@@ -89,7 +89,7 @@ function CollectionTiles() {
 
 const styles = StyleSheet.create({
   // The negative margins and matching padding let tiles scroll to the screen edge without clipping their shadows.
-  row: { marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
+  row: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.md },
   tiles: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });
 

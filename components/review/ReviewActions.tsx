@@ -4,6 +4,7 @@ import { Button, ButtonRow, Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLocalization, useServices } from '@/contexts';
 import { useDeletionStore } from '@/hooks/storeSelectors';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { useReturnToKept } from '@/hooks/useReturnToKept';
 import { useTheme } from '@/hooks/useTheme';
 import type { MediaItem } from '@/types/media.types';
@@ -18,6 +19,7 @@ export default function ReviewActions({ selectedItems, onPreview, onDelete }: Re
   const { colors } = useTheme();
   const { formatMessage } = useLocalization();
   const { platform } = useServices().system;
+  const { isNarrow } = useLayoutClass();
   const returnToKept = useReturnToKept();
   const isDeleting = useDeletionStore((state) => state.isDeleting);
   const count = selectedItems.length;
@@ -54,7 +56,7 @@ export default function ReviewActions({ selectedItems, onPreview, onDelete }: Re
         />
         <Button
           variant="destructive"
-          icon="trash-outline"
+          icon={isNarrow ? undefined : 'trash-outline'}
           label={formatMessage('review.delete', { count })}
           isDisabled={count === 0}
           isLoading={isDeleting}

@@ -1,18 +1,22 @@
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MediaGrid from '@/components/grid/MediaGrid';
+import MediaGrid, { type GridRow } from '@/components/grid/MediaGrid';
 import { Menu, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useSizeStore } from '@/hooks/storeSelectors';
 import { useReturnToKept } from '@/hooks/useReturnToKept';
 import { useTheme } from '@/hooks/useTheme';
-import type { ReviewSection } from '@/lib/review/reviewSections';
+import type { ReviewFilters, ReviewSection } from '@/lib/review/reviewSections';
 import type { MediaItem } from '@/types/media.types';
 import type { Point } from '@/types/ui.types';
 import ReviewCell from './ReviewCell';
 
 interface ReviewGridProps {
+  header?: ReactNode;
+  /** A change scrolls the grid back to its start. */
+  filters: ReviewFilters;
   sections: ReviewSection[];
   deselectedIds: ReadonlySet<string>;
   onToggle(assetId: string): void;
@@ -35,10 +39,12 @@ function SectionHeader({ monthKey, items }: ReviewSection) {
   );
 }
 
-export default function ReviewGrid({ sections, deselectedIds, onToggle, onPreview }: ReviewGridProps) {
+export default function ReviewGrid({ header, filters, sections, deselectedIds, onToggle, onPreview }: ReviewGridProps) {
   const { formatMessage } = useLocalization();
   const returnToKept = useReturnToKept();
   const [menu, setMenu] = useState<{ item: MediaItem; anchor: Point } | null>(null);
+  const listRef = useRef<FlashListRef<GridRow<MediaItem>>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [filters.monthKey, filters.mediaFilter]);
   const gridSections = useMemo(
     () => sections.map((section) => ({ header: <SectionHeader {...section} />, items: section.items })),
     [sections],
@@ -47,6 +53,8 @@ export default function ReviewGrid({ sections, deselectedIds, onToggle, onPrevie
   return (
     <>
       <MediaGrid
+        listRef={listRef}
+        header={header}
         sections={gridSections}
         renderCell={(item) => (
           <ReviewCell

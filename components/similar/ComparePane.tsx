@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import ChoiceLabel from '@/components/common/ChoiceLabel';
+import BlurredBackdrop from '@/components/media/BlurredBackdrop';
 import FullImage from '@/components/media/FullImage';
 import { Badge, ScalePressable } from '@/components/ui';
 import { layout, palette, radius, spacing } from '@/constants/theme';
@@ -29,6 +30,7 @@ export default function ComparePane({ member, memberCount, zoom, showsFileDetail
 
   return (
     <View testID={`pane-${item.id}`} style={styles.pane}>
+      <BlurredBackdrop assetId={item.id} />
       <FullImage item={item} zoom={zoom} />
       <View style={styles.overlay}>
         <View style={styles.badges}>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_FONT_SCALE, ProgressBar, Text } from '@/components/ui';
+import { ProgressBar, Text } from '@/components/ui';
 import { palette, spacing } from '@/constants/theme';
 import { HOUR_MS, MINUTE_MS } from '@/constants/time';
 import { useLocalization, useStores } from '@/contexts';
@@ -29,12 +29,12 @@ export default function ScanProgressPanel({ status }: { status: 'scanning' | 'pa
         <Text
           variant="caption"
           color={palette.steelPale}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+
           style={styles.count}
         >
           {formatMessage('scan.progress', { checkedCount, totalCount })}
         </Text>
-        <Text variant="caption" color={palette.steelPale} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="caption" color={palette.steelPale}>
           {isScanning ? formatRemainingTime(remainingMs, formatMessage) : formatMessage(`scan.${status}`)}
         </Text>
       </View>

@@ -12,7 +12,6 @@ import { useLayoutClass } from '@/hooks/useLayoutClass';
 import type { Choice } from '@/types/decision.types';
 import type { MediaItem } from '@/types/media.types';
 import { groupByKey } from '@/utils/arrays';
-import { joinDetails } from '@/utils/text';
 
 interface FinishedSummaryProps {
   title: string;
@@ -21,14 +20,18 @@ interface FinishedSummaryProps {
 
 function ChoiceTotal({ choice, count, size }: { choice: Choice; count: number; size?: string | null }) {
   const { formatMessage, formatNumber } = useLocalization();
+  const { isShort } = useLayoutClass();
   return (
     <View accessible testID={`${choice}-total`} style={styles.total}>
-      <Icon name={CHOICE_ICONS[choice]} color={palette[choice]} />
-      <Text variant={useLayoutClass().isShort ? 'heading' : 'display'} color={palette.white}>
-        {formatNumber(count)}
-      </Text>
+      <View style={[styles.figure, isShort && styles.inlineFigure]}>
+        <Icon name={CHOICE_ICONS[choice]} color={palette[choice]} />
+        <Text variant={isShort ? 'heading' : 'display'} color={palette.white}>
+          {formatNumber(count)}
+        </Text>
+      </View>
       <Text variant="caption" color={palette.steelLight} isCentered>
-        {joinDetails(formatMessage(`choices.${choice}State`), size)}
+        {formatMessage(`finished.${choice}Total`)}
+        {size && `\n${size}`}
       </Text>
     </View>
   );
@@ -80,6 +83,8 @@ const styles = StyleSheet.create({
   content: { ...layout.contentColumn, flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
   seal: { borderWidth: 4, borderColor: palette.navyDeep, backgroundColor: palette.gold },
   text: { gap: spacing.xs },
+  figure: { alignItems: 'center' },
+  inlineFigure: { flexDirection: 'row', gap: spacing.sm },
   totals: { flexDirection: 'row', gap: spacing.md },
   total: {
     flex: 1,

@@ -52,11 +52,12 @@ function ChoiceButton({ choice, size, dragProgress, onChoose }: ChoiceButtonProp
 
 export default function SorterControls({ canUndo, onUndo, ...choiceProps }: SorterControlsProps) {
   const undoLabel = useLocalization().formatMessage('common.undo');
-  const size = useLayoutClass().isShort ? 54 : 68;
+  const { isShort } = useLayoutClass();
+  const size = isShort ? 54 : 68;
   const undoSize = size * UNDO_SIZE_RATIO;
 
   return (
-    <DirectionalView direction="ltr" style={styles.row}>
+    <DirectionalView direction="ltr" style={[styles.row, !isShort && styles.spacedRow]}>
       <ChoiceButton choice="aside" size={size} {...choiceProps} />
       <ScalePressable aria-label={undoLabel} disabled={!canUndo} onPress={onUndo} style={styles.control}>
         <View
@@ -73,6 +74,7 @@ export default function SorterControls({ canUndo, onUndo, ...choiceProps }: Sort
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center' },
+  spacedRow: { marginTop: spacing.sm },
   control: { width: 96, alignItems: 'center', gap: spacing.xs },
   circle: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
   undo: { backgroundColor: palette.whiteOverlay },

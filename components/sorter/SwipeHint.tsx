@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useAnimatedStyle,
   useSharedValue,
+  withDelay,
   withRepeat,
   withSequence,
   withTiming,
@@ -13,11 +15,13 @@ import DirectionalView from '@/components/common/DirectionalView';
 import { COMPACT_FONT_SCALE, Icon, Text } from '@/components/ui';
 import { palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
+import { CARD_TIMING } from '@/hooks/useCardMotion';
 import type { Choice } from '@/types/decision.types';
 
 const HAND_TRAVEL = 12;
 const HAND_TIMING = { duration: 500 };
 const HAND_REPEAT_COUNT = 3;
+const VISIBLE_DURATION_MS = 4500;
 
 function HintSide({ choice, label }: { choice: Choice; label: string }) {
   return (
@@ -30,16 +34,18 @@ function HintSide({ choice, label }: { choice: Choice; label: string }) {
   );
 }
 
-/** Explains the gesture over the first card. It fades as the card is dragged. */
+/** Explains the gesture over the first card. It fades after a few seconds, or as the card is dragged. */
 export default function SwipeHint({ dragProgress }: { dragProgress: SharedValue<number> }) {
   const { formatMessage } = useLocalization();
   const handOffset = useSharedValue(0);
+  const opacity = useSharedValue(1);
   useEffect(() => {
     const steps = [HAND_TRAVEL, -HAND_TRAVEL, 0].map((offset) => withTiming(offset, HAND_TIMING));
     handOffset.set(withRepeat(withSequence(...steps), HAND_REPEAT_COUNT));
-  }, [handOffset]);
+    opacity.set(withDelay(VISIBLE_DURATION_MS, withTiming(0, CARD_TIMING), ReduceMotion.Never));
+  }, [handOffset, opacity]);
   const handStyle = useAnimatedStyle(() => ({ transform: [{ translateX: handOffset.get() }] }));
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: 1 - Math.abs(dragProgress.get()) }));
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() * (1 - Math.abs(dragProgress.get())) }));
 
   return (
     <Animated.View aria-hidden testID="swipe-hint" style={[StyleSheet.absoluteFill, styles.overlay, fadeStyle]}>
@@ -58,7 +64,7 @@ const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.md, pointerEvents: 'none' },
   panel: {
     width: '100%',
-    maxWidth: 320,
+    maxWidth: 290,
     flexDirection: 'row',
     gap: spacing.sm,
     padding: spacing.md,

@@ -1,4 +1,6 @@
+import { useRef, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import DirectionalView from '@/components/common/DirectionalView';
 import { ListSection, Text } from '@/components/ui';
 import { palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
@@ -10,13 +12,14 @@ import { joinLabels } from '@/utils/text';
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 4;
 
-/** The library's size for each year, newest first, so that a long history scrolls out of view at its oldest end. */
+/** The library's size for each year. A history that is too long for the screen starts scrolled to its newest year. */
 export default function YearChart() {
   const { colors } = useTheme();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { formatMessage, formatYear, formatSizeTotal } = useLocalization();
   const { months } = useFocusedIndex();
   const { getMonthsTotal } = useFocusedSizes();
-  const years = [...groupMonthsByYear(months)].map(([year, yearMonths]) => ({
+  const years = [...groupMonthsByYear(months)].reverse().map(([year, yearMonths]) => ({
     year,
     total: getMonthsTotal(yearMonths, 'all'),
   }));
@@ -25,22 +28,29 @@ export default function YearChart() {
 
   return (
     <ListSection title={formatMessage('storage.yearSection')}>
-      <ScrollView horizontal contentContainerStyle={styles.chart}>
-        {years.map(({ year, total }) => {
-          const size = formatSizeTotal(total) ?? formatMessage('sizes.unknown');
-          const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * total.byteCount) / maxByteCount);
-          const backgroundColor = total.byteCount === maxByteCount ? colors.activeTab : palette.steel;
-          return (
-            <View key={String(year)} accessible aria-label={joinLabels(formatYear(year), size)} style={styles.column}>
-              <Text variant="tabActive">{size}</Text>
-              <View style={[styles.bar, { height, backgroundColor }]} />
-              <Text variant="caption" color={colors.mutedText}>
-                {formatYear(year)}
-              </Text>
-            </View>
-          );
-        })}
-      </ScrollView>
+      <DirectionalView direction="ltr">
+        <ScrollView
+          ref={scrollRef}
+          horizontal
+          contentContainerStyle={styles.chart}
+          onContentSizeChange={() => scrollRef.current?.scrollToEnd({ animated: false })}
+        >
+          {years.map(({ year, total }) => {
+            const size = formatSizeTotal(total) ?? formatMessage('sizes.unknown');
+            const height = Math.max(MIN_BAR_HEIGHT, (MAX_BAR_HEIGHT * total.byteCount) / maxByteCount);
+            const backgroundColor = total.byteCount === maxByteCount ? colors.activeTab : palette.steel;
+            return (
+              <View key={String(year)} accessible aria-label={joinLabels(formatYear(year), size)} style={styles.column}>
+                <Text variant="tabActive">{size}</Text>
+                <View style={[styles.bar, { height, backgroundColor }]} />
+                <Text variant="caption" color={colors.mutedText}>
+                  {formatYear(year)}
+                </Text>
+              </View>
+            );
+          })}
+        </ScrollView>
+      </DirectionalView>
     </ListSection>
   );
 }

@@ -29,7 +29,7 @@ export default function Banner({ icon, message, tone = 'info', actions = [] }: B
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.banner}
       >
-        <Text variant="labelSmall">{message}</Text>
+        <Text variant={tone === 'info' ? 'label' : 'body'}>{message}</Text>
       </PaperBanner>
       {/* Paper's own row of actions cannot wrap, and two long labels overflow it. */}
       {actions.length > 0 && (

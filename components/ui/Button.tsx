@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActivityIndicator, TouchableRipple } from 'react-native-paper';
 import Animated from 'react-native-reanimated';
 import { layout, palette, radius, spacing, type ThemeColors } from '@/constants/theme';
+import { useLayoutClass } from '@/hooks/useLayoutClass';
 import { usePressScale } from '@/hooks/usePressScale';
 import { useTheme } from '@/hooks/useTheme';
 import Icon, { type IconName } from './Icon';
@@ -52,6 +53,8 @@ export default function Button({
 }: ButtonProps) {
   const colors = getVariantColors(useTheme().colors)[variant];
   const { pressStyle, pressHandlers } = usePressScale();
+  const { isNarrow } = useLayoutClass();
+  const regularVariant = isNarrow ? 'labelSmall' : 'label';
   const isTextOnly = variant === 'text' || variant === 'accentText';
 
   return (
@@ -68,6 +71,7 @@ export default function Button({
           styles.surface,
           { minHeight: MIN_HEIGHTS[size], backgroundColor: colors.fill, borderColor: colors.label },
           variant === 'outline' && styles.outline,
+          isNarrow && styles.narrow,
           isTextOnly && styles.textOnly,
           isPill && styles.pill,
         ]}
@@ -75,7 +79,7 @@ export default function Button({
         <View style={styles.content}>
           {isLoading && <ActivityIndicator size={18} color={colors.label} />}
           {icon && !isLoading && <Icon name={icon} size={18} color={colors.label} />}
-          <Text variant={size === 'large' ? 'labelLarge' : 'label'} color={colors.label} isCentered>
+          <Text variant={size === 'large' ? 'labelLarge' : regularVariant} color={colors.label} isCentered>
             {label}
           </Text>
         </View>
@@ -95,8 +99,9 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   outline: { borderWidth: 1.5 },
+  narrow: { paddingHorizontal: 10 },
   textOnly: { paddingHorizontal: spacing.sm },
-  pill: { borderRadius: radius.pill },
+  pill: { borderRadius: radius.pill, paddingHorizontal: spacing.lg },
   content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6 },
   disabled: { opacity: layout.disabledOpacity },
 });

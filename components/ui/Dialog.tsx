@@ -1,4 +1,4 @@
-import { Modal as NativeModal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal as NativeModal, ScrollView, StyleSheet } from 'react-native';
 import { Modal as PaperModal } from 'react-native-paper';
 import { radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
@@ -42,21 +42,19 @@ export default function Dialog({
         overlayAccessibilityLabel={formatMessage('common.dismiss')}
         contentContainerStyle={[styles.dialog, { backgroundColor: colors.raisedCard }]}
       >
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
-          <View style={styles.text}>
-            <IconTile icon={icon} tint={isDestructive ? 'peachTint' : 'goldTint'} size={48} />
-            <Text role="heading" variant="heading" isCentered>
-              {title}
-            </Text>
-            <Text color={colors.mutedText} isCentered>
-              {message}
-            </Text>
-          </View>
-          <ButtonRow>
-            <Button variant="outline" {...dismissAction} />
-            {confirmAction && <Button variant={isDestructive ? 'destructive' : 'primary'} {...confirmAction} />}
-          </ButtonRow>
+        <ScrollView bounces={false} contentContainerStyle={styles.text}>
+          <IconTile icon={icon} tint={isDestructive ? 'peachTint' : 'goldTint'} size={56} />
+          <Text role="heading" variant="heading" isCentered>
+            {title}
+          </Text>
+          <Text color={colors.mutedText} isCentered>
+            {message}
+          </Text>
         </ScrollView>
+        <ButtonRow>
+          <Button variant="outline" {...dismissAction} />
+          {confirmAction && <Button variant={isDestructive ? 'destructive' : 'primary'} {...confirmAction} />}
+        </ButtonRow>
       </PaperModal>
     </NativeModal>
   );
@@ -68,8 +66,9 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     maxHeight: '90%',
     alignSelf: 'center',
+    gap: spacing.xl,
+    padding: spacing.xl,
     borderRadius: radius.dialog,
   },
-  content: { gap: spacing.xl, padding: spacing.xl },
   text: { alignItems: 'center', gap: spacing.md },
 });

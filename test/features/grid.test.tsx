@@ -108,6 +108,7 @@ test('Sort this month again clears that month only, as one undo step', async () 
   await openGrid(device);
 
   await pressButton('Sort this month again');
+  await pressElement(screen.getByRole('menuitem'));
   expect(getStoredChoices(device)).toEqual({ [mayAsset.id]: 'keep' });
 
   await pressButton('Undo');

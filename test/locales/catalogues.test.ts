@@ -60,7 +60,7 @@ describe.each(Object.keys(LANGUAGES) as LanguageTag[])('the %s catalogue', (lang
 
     for (const [key, forms] of pluralMessages) {
       const expectedText = forms[cldrRules.select(count)]
-        .replace('%{count}', count.toLocaleString(languageTag))
+        .replace('%{count}', count.toLocaleString(`${languageTag}-u-nu-latn`))
         .replace('%{size}', '1 GB');
       expect(formatMessage(key as MessageKey, { count, size: '1 GB' })).toBe(expectedText);
     }
