@@ -1,4 +1,5 @@
 #root {
+  overflow: clip;
   -webkit-user-select: none;
   user-select: none;
   -webkit-tap-highlight-color: transparent;
