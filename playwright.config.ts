@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
-const DEV_SERVER_URL = 'http://localhost:8081';
+const DEV_SERVER_URL = `http://localhost:${process.env.RCT_METRO_PORT ?? 8081}`;
 
 export default defineConfig({
   // The first page load waits for Metro to bundle the app.
@@ -10,7 +10,7 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   reporter: 'list',
-  projects: [{ name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' }],
+  projects: [{ name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' }, { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: 'capture.ts' }],
   use: {
     baseURL: DEV_SERVER_URL,
     viewport: { width: 390, height: 844 },

@@ -1,8 +1,5 @@
-import type { FakeServices } from '@/test/fakes/createFakeServices';
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-
-declare const fakeServices: FakeServices;
 
 const GIGABYTE = 1e9;
 

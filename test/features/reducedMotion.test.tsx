@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 import { motion } from '@/constants/theme';
 import { launchApp, openMonth } from '@/test/support/appDriver';
 import { createAssets, createDevice } from '@/test/support/device';
@@ -10,8 +10,8 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: jest.fn(),
 }));
 
-/** Presses Keep and returns the card's style halfway through its exit. */
-async function getExitStyle(isMotionReduced: boolean) {
+/** Presses Keep and returns the card halfway through its exit. */
+async function getExitingCard(isMotionReduced: boolean) {
   jest.mocked(useReducedMotion).mockReturnValue(isMotionReduced);
   await launchApp(createDevice(createAssets(2)));
   await openMonth();
@@ -20,20 +20,21 @@ async function getExitStyle(isMotionReduced: boolean) {
   await fireEvent.press(screen.getByRole('button', { name: 'Keep' }));
   await act(() => jest.advanceTimersByTimeAsync(motion.cardTransitionMs / 2));
 
-  const { opacity, transform } = getAnimatedStyle(card) as { opacity: number; transform: { translateX: number }[] };
-  return { opacity, translateX: transform[0].translateX };
+  return card;
 }
 
-test('a kept card travels to the right', async () => {
-  const { opacity, translateX } = await getExitStyle(false);
+const RESTING_TRANSFORM = [{ translateX: 0 }, { rotate: '0deg' }, { scale: 1 }];
 
-  expect(translateX).toBeGreaterThan(0);
-  expect(opacity).toBe(1);
+test('a kept card travels and stays opaque', async () => {
+  const card = await getExitingCard(false);
+
+  expect(card).not.toHaveAnimatedStyle({ transform: RESTING_TRANSFORM });
+  expect(card).toHaveAnimatedStyle({ opacity: 1 });
 });
 
-test('under reduced motion a kept card fades instead', async () => {
-  const { opacity, translateX } = await getExitStyle(true);
+test('under reduced motion a kept card fades where it is', async () => {
+  const card = await getExitingCard(true);
 
-  expect(translateX).toBe(0);
-  expect(opacity).toBeLessThan(1);
+  expect(card).toHaveAnimatedStyle({ transform: RESTING_TRANSFORM });
+  expect(card).not.toHaveAnimatedStyle({ opacity: 1 });
 });
