@@ -1,3 +1,4 @@
+import { LANGUAGES } from '@/locales/languages';
 import { version } from '@/package.json';
 import { introspectConfig } from './introspectConfig';
 
@@ -49,3 +50,11 @@ it('declares the reason for displaying disk space', () => {
     NSPrivacyAccessedAPITypeReasons: ['85F4.1'],
   });
 });
+
+it.each(Object.entries(LANGUAGES))(
+  'declares %s with the permission texts of its catalogue',
+  (languageTag, { catalogue }) => {
+    expect(infoPlist.CFBundleLocalizations).toContain(languageTag);
+    expect(config.locales?.[languageTag]).toEqual({ ios: catalogue.iosPermissions });
+  },
+);
