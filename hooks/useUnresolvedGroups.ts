@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useLocalization, useStores } from '@/contexts';
 import { getItemsMarkedAside } from '@/lib/scan/marks';
-import { getUnresolvedGroups, type UnresolvedGroup } from '@/lib/scan/unresolvedGroups';
+import { getListedGroups, getUnresolvedGroups, type UnresolvedGroup } from '@/lib/scan/unresolvedGroups';
 import { useFocusedDecisions, useFocusedIndex, useFocusedSizes, useFocusedValue } from './focusedSelectors';
 
 /** Returns the similar groups that await a decision, newest first. */
@@ -10,7 +10,8 @@ export function useUnresolvedGroups(): UnresolvedGroup[] {
   const index = useFocusedIndex();
   const decisions = useFocusedDecisions();
   const groups = useMemo(() => results.getGroups(), [results]);
-  return useMemo(() => getUnresolvedGroups(groups, index, decisions.getChoice), [groups, index, decisions]);
+  const listedGroups = useMemo(() => getListedGroups(groups, index), [groups, index]);
+  return useMemo(() => getUnresolvedGroups(listedGroups, decisions.getChoice), [listedGroups, decisions]);
 }
 
 /** Formats the space of the members of `groups` that are marked aside. Null if none has a known size. */

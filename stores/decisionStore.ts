@@ -45,12 +45,15 @@ export type DecisionStore = StoreApi<DecisionStoreState>;
 export function createDecisionStore(decisionMap: ShardedMap<Decision>, libraryStore: LibraryStore): DecisionStore {
   const decisionsByAssetId = decisionMap.entries;
   const getIndex = () => libraryStore.getState().index;
-  let tally = new DecisionTally([], getChoice);
+  let tally = new DecisionTally();
   let lastStepId = 0;
 
   function getChoice(item: MediaItem): Choice | null {
     const decision = decisionsByAssetId.get(item.id);
-    return decision?.fingerprint === item.fingerprint ? decision.choice : null;
+    if (decision?.fingerprint !== item.fingerprint) return null;
+    // Sharing the item's equal string frees the copy that was parsed from storage.
+    decision.fingerprint = item.fingerprint;
+    return decision.choice;
   }
 
   function getDerivedState(): Pick<DecisionStoreState, 'decisions' | 'asideCount'> {
@@ -85,10 +88,10 @@ export function createDecisionStore(decisionMap: ShardedMap<Decision>, librarySt
   }
 
   return createStore((set, get) => {
-    /** Recounts the listed items and drops undo entries for all others. */
+    /** Recounts the changed months and drops the undo entries of unlisted items. */
     function synchronizeWithLibrary(): void {
       decisionMap.setEntries(getRelistingChanges(decisionsByAssetId, getIndex().itemsById));
-      tally = new DecisionTally(getIndex().items, getChoice);
+      tally.setMonths(getIndex().months, getChoice);
       const undoStack = get()
         .undoStack.map((step) => ({ ...step, entries: resolveListedItems(getIndex(), step.entries) }))
         .filter((step) => step.entries.length > 0);
@@ -134,7 +137,8 @@ export function createDecisionStore(decisionMap: ShardedMap<Decision>, librarySt
 
       resetDecisions() {
         decisionMap.setEntries([...decisionsByAssetId.keys()].map((assetId) => [assetId, null]));
-        tally = new DecisionTally([], getChoice);
+        tally = new DecisionTally();
+        tally.setMonths(getIndex().months, getChoice);
         set({ ...getDerivedState(), undoStack: [] });
       },
 

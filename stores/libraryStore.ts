@@ -47,25 +47,30 @@ export function createLibraryStore(mediaLibrary: MediaLibraryService, accessStor
   let isListing = false;
 
   return createStore((set, get) => {
+    const buildIndex = (assets: AssetMetadata[]) => buildLibraryIndex(assets, get().index, Date.now());
+
     async function listLibrary(): Promise<void> {
       const accessState = accessStore.getState().access?.state;
       if (suspensionCount > 0 || !isAccessGranted(accessState)) return;
       const startGeneration = generation;
 
-      function applyListing(assets: AssetMetadata[], status: LibraryStoreState['status']): void {
-        if (generation !== startGeneration) return;
-        const index = buildLibraryIndex(assets, get().index, Date.now());
-        set({ index, status, isListedWithFullAccess: accessState === 'full' });
+      function publishIndex(index: LibraryIndex, status: LibraryStoreState['status']): void {
+        if (generation === startGeneration) set({ index, status, isListedWithFullAccess: accessState === 'full' });
       }
 
       isListing = true;
       set({ hasFailed: false });
       try {
         if (get().status === 'loading') {
-          applyListing(await mediaLibrary.listAssets(FIRST_PAGE_SIZE), 'partial');
+          publishIndex(buildIndex(await mediaLibrary.listAssets(FIRST_PAGE_SIZE)), 'partial');
           await yieldToEventLoop();
         }
-        applyListing(await mediaLibrary.listAssets(), 'complete');
+        // Receiving, indexing and publishing a large listing are each slow, so touches are handled between them.
+        const assets = await mediaLibrary.listAssets();
+        await yieldToEventLoop();
+        const index = buildIndex(assets);
+        await yieldToEventLoop();
+        publishIndex(index, 'complete');
       } catch (error) {
         logError('Listing the library failed', error);
         if (generation === startGeneration) set({ hasFailed: true });

@@ -57,7 +57,7 @@ export function createScanStore({
 
   return createStore((set, get) => {
     function publishResults(): void {
-      set({ results: collector.createReader() });
+      set({ results: collector.getReader() });
       nextCheckpointTime = Date.now() + SCAN_CHECKPOINT_INTERVAL_MS;
     }
 
@@ -136,7 +136,7 @@ export function createScanStore({
     return {
       status: 'notStarted',
       progress: { totalCount: 0, checkedCount: 0, skippedCount: 0, remainingMs: null },
-      results: collector.createReader(),
+      results: collector.getReader(),
 
       startScan() {
         preferencesStore.getState().updatePreferences({ scanMode: 'active' });

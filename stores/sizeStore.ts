@@ -1,9 +1,10 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { SIZE_BATCH_SIZE, SIZE_UPDATE_INTERVAL_MS } from '@/constants/limits';
+import type { Month } from '@/lib/library/libraryIndex';
 import { getItemIds } from '@/lib/library/mediaItems';
 import { AssetCache } from '@/lib/persistence/AssetCache';
 import { SIZE_CACHE_FORMAT } from '@/lib/sizes/sizeCacheFormat';
-import { createSizeReader, type SizeReader } from '@/lib/sizes/sizeReader';
+import { createSizeReaderFactory, type SizeReader } from '@/lib/sizes/sizeReader';
 import type { MediaItem } from '@/types/media.types';
 import type { Services } from '@/types/services.types';
 import { splitIntoBatches } from '@/utils/arrays';
@@ -27,11 +28,19 @@ export function createSizeStore(
   libraryStore: LibraryStore,
 ): SizeStore {
   const sizeCache = new AssetCache(services.cache, 'sizes', SIZE_CACHE_FORMAT);
-  const createReader = () => createSizeReader((item) => sizeCache.getValue(item) ?? null);
+  const createReader = createSizeReaderFactory((item) => sizeCache.getValue(item) ?? null);
+  const measuredMonths = new WeakSet<Month>();
+
+  function getUnmeasuredMonthItems(month: Month): MediaItem[] {
+    if (measuredMonths.has(month)) return [];
+    const items = month.items.filter((item) => sizeCache.getValue(item) === undefined);
+    if (items.length === 0) measuredMonths.add(month);
+    return items;
+  }
 
   /** Videos come first because they hold most of the bytes. */
   function getUnmeasuredItems(): MediaItem[] {
-    const items = libraryStore.getState().index.items.filter((item) => sizeCache.getValue(item) === undefined);
+    const items = libraryStore.getState().index.months.flatMap(getUnmeasuredMonthItems);
     return [
       ...items.filter((item) => item.mediaType === 'video'),
       ...items.filter((item) => item.mediaType === 'photo'),

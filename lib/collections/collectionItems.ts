@@ -1,9 +1,10 @@
-import { LARGE_ITEM_MIN_BYTE_COUNT, RANDOM_COLLECTION_SIZE } from '@/constants/limits';
-import type { LibraryIndex } from '@/lib/library/libraryIndex';
+import { RANDOM_COLLECTION_SIZE } from '@/constants/limits';
+import type { LibraryIndex, Month } from '@/lib/library/libraryIndex';
 import { compareOldestFirst, getItemIds, matchesFilter } from '@/lib/library/mediaItems';
 import type { SizeReader } from '@/lib/sizes/sizeReader';
 import type { ChoiceLookup, Collection } from '@/types/decision.types';
 import type { MediaFilter, MediaItem } from '@/types/media.types';
+import { memoizeByReference } from '@/utils/memoize';
 import { parseMonthKey } from '@/utils/monthKeys';
 
 /** Oldest first. */
@@ -14,17 +15,17 @@ export function getMonthItems(index: LibraryIndex, monthKey: string, filter: Med
 
 /** Largest first. */
 export function getLargestItems(index: LibraryIndex, sizes: SizeReader): MediaItem[] {
-  const largeEntries: { item: MediaItem; byteCount: number }[] = [];
-  for (const item of index.items) {
-    const byteCount = sizes.getByteCount(item);
-    if (byteCount !== null && byteCount >= LARGE_ITEM_MIN_BYTE_COUNT) largeEntries.push({ item, byteCount });
-  }
-  return largeEntries.sort((left, right) => right.byteCount - left.byteCount).map((entry) => entry.item);
+  return sizes
+    .getLargeItems(index.months)
+    .sort((left, right) => right.byteCount - left.byteCount)
+    .map((entry) => entry.item);
 }
+
+const getMonthScreenCaptures = memoizeByReference((month: Month) => month.items.filter((item) => item.isScreenCapture));
 
 /** Oldest first, since old screenshots are the least likely to be needed. */
 export function getScreenCaptureItems(index: LibraryIndex): MediaItem[] {
-  return index.items.filter((item) => item.isScreenCapture).sort(compareOldestFirst);
+  return index.months.flatMap(getMonthScreenCaptures).sort(compareOldestFirst);
 }
 
 /** Returns the items created on the month and day of `today` in earlier years, oldest first. */

@@ -1,3 +1,4 @@
+import type { Month } from '@/lib/library/libraryIndex';
 import type { Choice, ChoiceCounts, ChoiceLookup } from '@/types/decision.types';
 import type { MediaFilter, MediaItem, MediaType } from '@/types/media.types';
 
@@ -5,14 +6,21 @@ import type { MediaFilter, MediaItem, MediaType } from '@/types/media.types';
 export class DecisionTally {
   readonly asideItems = new Set<MediaItem>();
   private readonly countsByMonthKey = new Map<string, Record<MediaType, Record<Choice, number>>>();
+  private countedMonths = new Set<Month>();
 
-  constructor(items: MediaItem[], getChoice: ChoiceLookup) {
-    for (const item of items) {
-      const choice = getChoice(item);
-      if (choice) this.applyChange(item, null, choice);
+  /** Recounts only the months whose identity has changed since the last call. */
+  setMonths(months: Month[], getChoice: ChoiceLookup): void {
+    const previousMonths = this.countedMonths;
+    this.countedMonths = new Set(months);
+    for (const month of previousMonths) {
+      if (!this.countedMonths.has(month)) this.removeMonth(month);
+    }
+    for (const month of months) {
+      if (!previousMonths.has(month)) this.addMonth(month, getChoice);
     }
   }
 
+  /** `item` must be in a month of the last `setMonths` call. */
   applyChange(item: MediaItem, previousChoice: Choice | null, newChoice: Choice | null): void {
     const counts = this.getCountsByType(item.monthKey)[item.mediaType];
     if (previousChoice) counts[previousChoice]--;
@@ -26,6 +34,18 @@ export class DecisionTally {
     const getCount = (choice: Choice) =>
       filter === 'all' ? counts.photo[choice] + counts.video[choice] : counts[filter][choice];
     return { keepCount: getCount('keep'), asideCount: getCount('aside') };
+  }
+
+  private addMonth(month: Month, getChoice: ChoiceLookup): void {
+    for (const item of month.items) {
+      const choice = getChoice(item);
+      if (choice) this.applyChange(item, null, choice);
+    }
+  }
+
+  private removeMonth(month: Month): void {
+    this.countsByMonthKey.delete(month.monthKey);
+    for (const item of month.items) this.asideItems.delete(item);
   }
 
   private getCountsByType(monthKey: string) {

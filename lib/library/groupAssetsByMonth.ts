@@ -12,9 +12,10 @@ const QUICKTIME_EPOCH_END = Date.UTC(1904, 0, 2);
 const UNIX_EPOCH_START = Date.UTC(1969, 11, 31);
 const UNIX_EPOCH_END = Date.UTC(1970, 0, 26);
 
-function isPlausibleTime(time: number, latestTime: number): boolean {
-  if (time >= UNIX_EPOCH_START) return time >= UNIX_EPOCH_END && time <= latestTime;
-  return time >= EARLIEST_PHOTOGRAPH_TIME && (time < QUICKTIME_EPOCH_START || time >= QUICKTIME_EPOCH_END);
+/** For a `time` before `UNIX_EPOCH_END`, such as the date of a scanned print. */
+function isPlausibleHistoricalTime(time: number): boolean {
+  const isQuickTimeEpoch = time >= QUICKTIME_EPOCH_START && time < QUICKTIME_EPOCH_END;
+  return time >= EARLIEST_PHOTOGRAPH_TIME && time < UNIX_EPOCH_START && !isQuickTimeEpoch;
 }
 
 /**
@@ -35,7 +36,7 @@ export function groupAssetsByMonth(assets: AssetMetadata[], now: number): Map<st
   let monthGroup: AssetMetadata[] = [];
   for (const asset of assets) {
     const time = asset.creationTime;
-    if (time === null || !isPlausibleTime(time, latestTime)) {
+    if (time === null || !(time >= UNIX_EPOCH_END ? time <= latestTime : isPlausibleHistoricalTime(time))) {
       getGroup(UNDATED_MONTH_KEY).push(asset);
       continue;
     }

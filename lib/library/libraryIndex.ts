@@ -104,7 +104,10 @@ export function findItem(index: LibraryIndex, assetId: string, fingerprint: stri
 }
 
 /** Replaces the `item` of each entry with its current version, and drops the entries whose item is not listed. */
-export function resolveListedItems<Entry extends { item: MediaItem }>(index: LibraryIndex, entries: Entry[]): Entry[] {
+export function resolveListedItems<Entry extends { item: MediaItem }>(
+  index: LibraryIndex,
+  entries: readonly Entry[],
+): Entry[] {
   const listedEntries: Entry[] = [];
   for (const entry of entries) {
     const item = findItem(index, entry.item.id, entry.item.fingerprint);

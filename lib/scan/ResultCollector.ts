@@ -47,6 +47,20 @@ async function buildSegment(photos: ScannedPhoto[]): Promise<Segment> {
   return segment;
 }
 
+/** Takes constant time: the reader sorts only when a screen calls it. */
+function createReader(segments: Segment[]): ScanResults {
+  return {
+    getGroups: () =>
+      segments
+        .flatMap((segment) => segment.grouper.getGroups())
+        .sort((left, right) => compareNewestFirst(left.members[0].item, right.members[0].item)),
+    getBlurryPhotos: () =>
+      segments
+        .flatMap((segment) => segment.blurryPhotos)
+        .sort((left, right) => getSharpness(left.features) - getSharpness(right.features)),
+  };
+}
+
 /**
  * Accumulates results over several runs of the scan. A `PhotoGrouper` takes photos only newest first, so each run
  * groups its photos in a segment of its own, and `finishRun` merges that with the earlier runs.
@@ -54,6 +68,8 @@ async function buildSegment(photos: ScannedPhoto[]): Promise<Segment> {
 export class ResultCollector {
   private finishedSegment: Segment | null = null;
   private activeSegment: Segment | null = null;
+  /** Null if the results have changed since the last `getReader`. */
+  private reader: ScanResults | null = null;
 
   /** Add newest first within a run. A photo from an earlier run keeps its old results until `finishRun`. */
   addPhotos(photos: ScannedPhoto[]): void {
@@ -61,6 +77,7 @@ export class ResultCollector {
     if (newPhotos.length === 0) return;
     this.activeSegment ??= createSegment();
     addToSegment(this.activeSegment, newPhotos);
+    this.reader = null;
   }
 
   /**
@@ -71,21 +88,13 @@ export class ResultCollector {
     const segment = this.finishedSegment ?? this.activeSegment;
     const isCurrent = segment ? await containsAllPhotos(segment, allPhotos) : allPhotos.length === 0;
     this.finishedSegment = isCurrent ? segment : await buildSegment(allPhotos);
+    if (!isCurrent || this.activeSegment) this.reader = null;
     this.activeSegment = null;
   }
 
-  /** Takes constant time: the reader sorts only when a screen calls it. */
-  createReader(): ScanResults {
-    const segments = [this.finishedSegment, this.activeSegment].filter((segment) => segment !== null);
-    return {
-      getGroups: () =>
-        segments
-          .flatMap((segment) => segment.grouper.getGroups())
-          .sort((left, right) => compareNewestFirst(left.members[0].item, right.members[0].item)),
-      getBlurryPhotos: () =>
-        segments
-          .flatMap((segment) => segment.blurryPhotos)
-          .sort((left, right) => getSharpness(left.features) - getSharpness(right.features)),
-    };
+  /** The reader keeps its identity until the results change, so an update that finds nothing costs no render. */
+  getReader(): ScanResults {
+    this.reader ??= createReader([this.finishedSegment, this.activeSegment].filter((segment) => segment !== null));
+    return this.reader;
   }
 }

@@ -24,7 +24,7 @@ export interface UnresolvedGroup extends Pick<ScannedGroup, 'id' | 'kind'> {
 }
 
 interface MemoizedGroup {
-  photos: ScannedPhoto[];
+  photos: readonly ScannedPhoto[];
   choices: (Choice | null)[];
   group: UnresolvedGroup | null;
 }
@@ -32,7 +32,8 @@ interface MemoizedGroup {
 /** Keyed by a group's newest item, which keeps its identity when the library is listed or regrouped again. */
 const memoizedGroups = new WeakMap<MediaItem, MemoizedGroup>();
 
-function arePhotosIdentical(left: ScannedPhoto[], right: ScannedPhoto[]): boolean {
+function arePhotosIdentical(left: readonly ScannedPhoto[], right: readonly ScannedPhoto[]): boolean {
+  if (left === right) return true;
   return (
     left.length === right.length &&
     left.every(({ item, features }, index) => item === right[index].item && features === right[index].features)
@@ -41,7 +42,7 @@ function arePhotosIdentical(left: ScannedPhoto[], right: ScannedPhoto[]): boolea
 
 function createGroup(
   { id, kind }: ScannedGroup,
-  photos: ScannedPhoto[],
+  photos: readonly ScannedPhoto[],
   getChoice: ChoiceLookup,
 ): UnresolvedGroup | null {
   const suggestion = suggestBestShot(photos, getChoice);
@@ -58,20 +59,26 @@ function createGroup(
   return { id, kind, creationTime: photos[0].item.creationTime, members };
 }
 
+/** Replaces the members of `groups` with their current items, and drops each group with fewer than two listed. */
+export function getListedGroups(groups: ScannedGroup[], index: LibraryIndex): ScannedGroup[] {
+  const isCurrent = ({ item }: ScannedPhoto) => index.itemsById.get(item.id) === item;
+  return groups
+    .map((group) =>
+      group.members.every(isCurrent) ? group : { ...group, members: resolveListedItems(index, group.members) },
+    )
+    .filter((group) => group.members.length >= 2);
+}
+
 /**
- * Applies the current library and decisions to `groups`. A group is resolved by its members' decisions alone, so it
- * stays resolved after a relaunch and returns on Undo. An unchanged group keeps its identity.
+ * Applies the current decisions to `listedGroups`. A group is resolved by its members' decisions alone, so it stays
+ * resolved after a relaunch and returns on Undo. An unchanged group keeps its identity.
  */
-export function getUnresolvedGroups(
-  groups: ScannedGroup[],
-  index: LibraryIndex,
-  getChoice: ChoiceLookup,
-): UnresolvedGroup[] {
+export function getUnresolvedGroups(listedGroups: ScannedGroup[], getChoice: ChoiceLookup): UnresolvedGroup[] {
   const unresolvedGroups: UnresolvedGroup[] = [];
-  for (const group of groups) {
-    const photos = resolveListedItems(index, [...group.members]);
+  for (const group of listedGroups) {
+    const photos = group.members;
     const choices = photos.map((photo) => getChoice(photo.item));
-    if (photos.length < 2 || !choices.includes(null)) continue;
+    if (!choices.includes(null)) continue;
 
     let memoized = memoizedGroups.get(photos[0].item);
     if (!memoized || !arePhotosIdentical(memoized.photos, photos) || !areArraysIdentical(memoized.choices, choices)) {
