@@ -11,13 +11,27 @@ const COMPACTED_FILE_ENTRY_COUNT = 1000;
 const SPARSE_FILE_ENTRY_COUNT = COMPACTED_FILE_ENTRY_COUNT / 2;
 const MAX_SPARSE_FILE_COUNT = 8;
 
-function isEntryCurrent(entry: CacheEntry<unknown>, item: MediaItem): boolean {
-  return entry.modificationTime === item.modificationTime && entry.fingerprint === item.fingerprint;
+type AssetVersion = Pick<MediaItem, 'fingerprint' | 'modificationTime'>;
+
+interface CachedValue<Value> {
+  item: MediaItem;
+  value: Value;
+}
+
+function areVersionsEqual(left: AssetVersion, right: AssetVersion): boolean {
+  return left === right || (left.modificationTime === right.modificationTime && left.fingerprint === right.fingerprint);
+}
+
+function createFileEntry<Value>({ item, value }: CachedValue<Value>): CacheEntry<Value> {
+  return { assetId: item.id, fingerprint: item.fingerprint, modificationTime: item.modificationTime, value };
 }
 
 /** One derived value for each asset, saved as one file for each batch. A file error only costs a recomputation. */
 export class AssetCache<Value> {
-  private readonly entriesByAssetId = new Map<string, CacheEntry<Value>>();
+  /** `values[i]` was read for `items[i]`. Two arrays take less memory than an object for each asset. */
+  private readonly items: MediaItem[] = [];
+  private readonly values: Value[] = [];
+  private readonly indexesByAssetId = new Map<string, number>();
 
   constructor(
     private readonly cache: CacheService,
@@ -27,14 +41,14 @@ export class AssetCache<Value> {
 
   /** Returns undefined if `item` is not cached or has changed since. */
   getValue(item: MediaItem): Value | undefined {
-    const entry = this.entriesByAssetId.get(item.id);
-    return entry && isEntryCurrent(entry, item) ? entry.value : undefined;
+    const index = this.indexesByAssetId.get(item.id);
+    return index !== undefined && areVersionsEqual(this.items[index], item) ? this.values[index] : undefined;
   }
 
   /** Loads the saved values that are current for `itemsById`, and merges sparse files. Never rejects. */
   async loadValues(itemsById: ReadonlyMap<string, MediaItem>): Promise<void> {
     try {
-      const sparseFiles = new Map<string, CacheEntry<Value>[]>();
+      const sparseFiles = new Map<string, CachedValue<Value>[]>();
       for (const fileName of await this.cache.listFiles(this.cacheName)) {
         const entries = await this.loadFile(fileName, itemsById);
         if (entries.length < SPARSE_FILE_ENTRY_COUNT) sparseFiles.set(fileName, entries);
@@ -56,18 +70,20 @@ export class AssetCache<Value> {
     }
   }
 
-  private addEntry(item: MediaItem, value: Value): CacheEntry<Value> {
-    const entry = { assetId: item.id, fingerprint: item.fingerprint, modificationTime: item.modificationTime, value };
-    this.entriesByAssetId.set(item.id, entry);
-    return entry;
+  private addEntry(item: MediaItem, value: Value): CachedValue<Value> {
+    const index = this.indexesByAssetId.get(item.id) ?? this.items.length;
+    this.indexesByAssetId.set(item.id, index);
+    this.items[index] = item;
+    this.values[index] = value;
+    return { item, value };
   }
 
-  private async loadFile(fileName: string, itemsById: ReadonlyMap<string, MediaItem>): Promise<CacheEntry<Value>[]> {
-    const currentEntries: CacheEntry<Value>[] = [];
+  private async loadFile(fileName: string, itemsById: ReadonlyMap<string, MediaItem>): Promise<CachedValue<Value>[]> {
+    const currentEntries: CachedValue<Value>[] = [];
     try {
       for (const entry of decodeCacheFile(await this.cache.readFile(this.cacheName, fileName), this.format)) {
         const item = itemsById.get(entry.assetId);
-        if (item && isEntryCurrent(entry, item)) currentEntries.push(this.addEntry(item, entry.value));
+        if (item && areVersionsEqual(entry, item)) currentEntries.push(this.addEntry(item, entry.value));
       }
     } catch (error) {
       logError(`Discarding file "${fileName}" of cache "${this.cacheName}"`, error);
@@ -76,13 +92,14 @@ export class AssetCache<Value> {
     return currentEntries;
   }
 
-  private async compactFiles(entriesByFileName: Map<string, CacheEntry<Value>[]>): Promise<void> {
+  private async compactFiles(entriesByFileName: Map<string, CachedValue<Value>[]>): Promise<void> {
     const entries = [...entriesByFileName.values()].flat();
     for (const batch of splitIntoBatches(entries, COMPACTED_FILE_ENTRY_COUNT)) await this.writeFile(batch);
     for (const fileName of entriesByFileName.keys()) await this.cache.deleteFile(this.cacheName, fileName);
   }
 
-  private writeFile(entries: CacheEntry<Value>[]): Promise<void> {
-    return this.cache.writeFile(this.cacheName, createUniqueId(), encodeCacheFile(entries, this.format));
+  private writeFile(entries: CachedValue<Value>[]): Promise<void> {
+    const bytes = encodeCacheFile(entries.map(createFileEntry), this.format);
+    return this.cache.writeFile(this.cacheName, createUniqueId(), bytes);
   }
 }

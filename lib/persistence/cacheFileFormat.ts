@@ -19,15 +19,27 @@ export interface CacheEntry<Value> {
 
 interface CacheFileIndex {
   version: number;
-  assetIds: string[];
+  /** Stored once, because most of an Android id is the URI of its table. */
+  idPrefix: string;
+  idSuffixes: string[];
   fingerprints: (string | null)[];
   modificationTimes: (number | null)[];
 }
 
+function getCommonPrefix(texts: string[]): string {
+  let prefix = texts.at(0) ?? '';
+  for (const text of texts) {
+    while (!text.startsWith(prefix)) prefix = prefix.slice(0, -1);
+  }
+  return prefix;
+}
+
 export function encodeCacheFile<Value>(entries: CacheEntry<Value>[], format: CacheValueFormat<Value>): Uint8Array {
+  const idPrefix = getCommonPrefix(entries.map((entry) => entry.assetId));
   const fileIndex: CacheFileIndex = {
     version: format.version,
-    assetIds: entries.map((entry) => entry.assetId),
+    idPrefix,
+    idSuffixes: entries.map((entry) => entry.assetId.slice(idPrefix.length)),
     fingerprints: entries.map((entry) => entry.fingerprint),
     modificationTimes: entries.map((entry) => entry.modificationTime),
   };
@@ -46,12 +58,12 @@ export function decodeCacheFile<Value>(bytes: Uint8Array, format: CacheValueForm
   const trailerOffset = bytes.length - TRAILER_BYTE_COUNT;
   const indexOffset = trailerOffset - file.getUint32(trailerOffset);
   const indexText = new TextDecoder().decode(bytes.subarray(indexOffset, trailerOffset));
-  const { version, assetIds, fingerprints, modificationTimes } = JSON.parse(indexText) as CacheFileIndex;
-  if (version !== format.version || indexOffset !== assetIds.length * format.valueByteCount) {
+  const { version, idPrefix, idSuffixes, fingerprints, modificationTimes } = JSON.parse(indexText) as CacheFileIndex;
+  if (version !== format.version || indexOffset !== idSuffixes.length * format.valueByteCount) {
     throw new Error(`Cache file of version ${version} and ${bytes.length} bytes is not in format ${format.version}`);
   }
-  return assetIds.map((assetId, index) => ({
-    assetId,
+  return idSuffixes.map((idSuffix, index) => ({
+    assetId: idPrefix + idSuffix,
     fingerprint: fingerprints[index],
     modificationTime: modificationTimes[index],
     value: format.decodeValue(file, index * format.valueByteCount),
