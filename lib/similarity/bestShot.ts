@@ -15,9 +15,12 @@ function compareOldestFirst(left: AnalyzedPhoto, right: AnalyzedPhoto): number {
   return (left.item.creationTime ?? Number.MAX_SAFE_INTEGER) - (right.item.creationTime ?? Number.MAX_SAFE_INTEGER);
 }
 
-function getReason(bestShot: SimilarityItem, areAllCandidatesCopies: boolean): BestShotReason {
-  if (bestShot.isFavorite) return 'favorite';
-  return areAllCandidatesCopies ? 'highestResolution' : 'sharpest';
+/** `rankedCopies` is the best shot, then its copies by descending pixel count. */
+function getReason(rankedCopies: readonly AnalyzedPhoto[], candidateCount: number): BestShotReason {
+  const [bestShot, nextCopy] = rankedCopies;
+  if (bestShot.item.isFavorite) return 'favorite';
+  if (rankedCopies.length === 1 || rankedCopies.length < candidateCount) return 'sharpest';
+  return getPixelCount(bestShot) > getPixelCount(nextCopy) ? 'highestResolution' : 'original';
 }
 
 /**
@@ -37,17 +40,18 @@ export function suggestBestShot<Item extends SimilarityItem>(
   const [sharpest] = candidates.sort(compareSharpestFirst);
   const copies = candidates.filter((photo) => photo === sharpest || areCopies(photo, sharpest));
   // Age comes before sharpness, because compression artifacts can make a copy measure sharper than its original.
-  const [{ item: bestShot }] = copies.sort(
+  const rankedCopies = copies.sort(
     (left, right) =>
       getPixelCount(right) - getPixelCount(left) ||
       Number(isKept(right.item)) - Number(isKept(left.item)) ||
       compareOldestFirst(left, right) ||
       compareSharpestFirst(left, right),
   );
+  const bestShot = rankedCopies[0].item;
 
   const marks = new Map<string, Choice>();
   for (const { item } of members) {
     marks.set(item.id, item === bestShot || item.isFavorite || isKept(item) ? 'keep' : 'aside');
   }
-  return { bestShot, reason: getReason(bestShot, copies.length > 1 && copies.length === candidates.length), marks };
+  return { bestShot, reason: getReason(rankedCopies, candidates.length), marks };
 }

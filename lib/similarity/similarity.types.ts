@@ -25,7 +25,8 @@ export interface SimilarGroup<Item extends SimilarityItem = SimilarityItem> {
   members: readonly AnalyzedPhoto<Item>[];
 }
 
-export type BestShotReason = 'favorite' | 'sharpest' | 'highestResolution';
+/** `original` is for a tie between copies with the same number of pixels. */
+export type BestShotReason = 'favorite' | 'sharpest' | 'highestResolution' | 'original';
 
 export interface BestShotSuggestion<Item extends SimilarityItem = SimilarityItem> {
   bestShot: Item;

@@ -58,7 +58,13 @@ describe('suggestBestShot', () => {
     const converted = await analyzeImage(convertedImage, { id: 'converted', creationTime: DAY_MS });
 
     expect(convertedImage.length).toBeGreaterThan(2 * statSync(ORIGINAL_PATH).size);
-    expect(getSuggestion([converted, original])).toMatchObject({ id: 'original', reason: 'highestResolution' });
+    expect(getSuggestion([converted, original])).toMatchObject({ id: 'original', reason: 'original' });
+  });
+
+  it('gives the reason "original" when the two largest copies have equal dimensions', () => {
+    const duplicate = updateItem(original, { id: 'duplicate', creationTime: DAY_MS });
+
+    expect(getSuggestion([smallCopy, duplicate, original])).toMatchObject({ id: 'original', reason: 'original' });
   });
 
   it('prefers the kept one of two equal copies', () => {
