@@ -11,6 +11,7 @@ export type ContentKind = (typeof CONTENT_KINDS)[number];
 
 const IMAGE_SIZE = PIXEL_BUFFER_SIZES.grayscaleSize;
 const TILE_SIZE = 32;
+const INNER_TILE_COUNT = (IMAGE_SIZE / TILE_SIZE - 2) ** 2;
 /** Coprime with the tile and image sizes, so that the samples cover every row and column. */
 const TILE_SAMPLE_STRIDE = 13;
 const FLAT_SAMPLE_STRIDE = 59;
@@ -23,6 +24,8 @@ const MIN_DETAIL_RANGE = 24;
 const MAX_INK_COVERAGE = 0.46;
 const MIN_TEXT_TILE_COUNT = 4;
 const MIN_TEXT_TILE_FRACTION = 0.88;
+/** Beyond this count, the remaining tiles cannot restore `MIN_TEXT_TILE_FRACTION`. */
+const MAX_NON_TEXT_TILE_COUNT = (1 - MIN_TEXT_TILE_FRACTION) * INNER_TILE_COUNT;
 /** A rendered screen has runs of exactly equal pixels, which shading and noise make rare in a photograph. */
 const MIN_RENDERED_FLAT_FRACTION = 0.45;
 
@@ -75,6 +78,7 @@ function isTextPage(grayscale: Uint8Array): boolean {
       if (inkCoverage === null) continue;
       detailedTileCount++;
       if (inkCoverage <= MAX_INK_COVERAGE) textTileCount++;
+      if (detailedTileCount - textTileCount > MAX_NON_TEXT_TILE_COUNT) return false;
     }
   }
   return textTileCount >= Math.max(MIN_TEXT_TILE_COUNT, MIN_TEXT_TILE_FRACTION * detailedTileCount);

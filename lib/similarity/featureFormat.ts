@@ -5,7 +5,7 @@ export const PIXEL_BUFFER_SIZES: PixelBufferSizes = { colorSize: 32, grayscaleSi
 export const BYTES_PER_COLOR_PIXEL = 4;
 
 /** Increment it when the meaning of any feature byte changes, so that cached features are discarded. */
-export const IMAGE_FEATURES_VERSION = 3;
+export const IMAGE_FEATURES_VERSION = 4;
 
 /** A byte range of `ImageFeatures`; `end` is exclusive. */
 export interface FeatureField {

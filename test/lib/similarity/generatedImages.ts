@@ -55,6 +55,16 @@ export async function renderScene(seed: string, options: SceneOptions = {}): Pro
     .toBuffer();
 }
 
+/** Joins the left half of one scene to the right half of another. */
+export async function spliceScenes(leftScene: Buffer, rightScene: Buffer): Promise<Buffer> {
+  const leftHalf = await sharp(leftScene)
+    .extract({ left: 0, top: 0, width: SCENE_WIDTH / 2, height: SCENE_HEIGHT })
+    .toBuffer();
+  return sharp(rightScene)
+    .composite([{ input: leftHalf, left: 0, top: 0 }])
+    .toBuffer();
+}
+
 /** Draws strokes in place of glyphs, so that the result does not depend on the installed fonts. */
 function drawTextLine(random: SeededRandom, startX: number, baselineY: number, width: number, fill: string): string {
   const strokes: string[] = [];
@@ -99,6 +109,20 @@ export function renderScreenshot(seed: string, { isDark = false, badgeWidth = 4 
 export function renderGradient(topColor: string, bottomColor: string): Promise<Buffer> {
   const gradient = `<linearGradient id="fill" x2="0" y2="1"><stop stop-color="${topColor}"/><stop offset="1" stop-color="${bottomColor}"/></linearGradient>`;
   return renderSvg(SCENE_WIDTH, SCENE_HEIGHT, gradient + drawRectangle(0, 0, SCENE_WIDTH, SCENE_HEIGHT, 'url(#fill)'));
+}
+
+/** Dark parallel stripes against a sky with one soft cloud. A `stripeWidth` of `SCENE_WIDTH` draws a horizon. */
+export function renderStripes(stripeWidth: number, gapWidth: number, angleDegrees: number): Promise<Buffer> {
+  const cloud =
+    '<radialGradient id="cloud"><stop stop-color="white"/><stop offset="1" stop-color="skyblue"/></radialGradient>' +
+    '<ellipse cx="330" cy="70" rx="90" ry="50" fill="url(#cloud)"/>';
+  const stripes: string[] = [];
+  for (let y = -2 * SCENE_WIDTH; y < SCENE_WIDTH; y += stripeWidth + gapWidth) {
+    stripes.push(drawRectangle(-SCENE_WIDTH, y, 2 * SCENE_WIDTH, stripeWidth, '#333'));
+  }
+  const transform = `translate(${SCENE_WIDTH / 2} ${SCENE_HEIGHT / 2}) rotate(${angleDegrees})`;
+  const sky = drawRectangle(0, 0, SCENE_WIDTH, SCENE_HEIGHT, 'skyblue') + cloud;
+  return renderSvg(SCENE_WIDTH, SCENE_HEIGHT, `${sky}<g transform="${transform}">${stripes.join('')}</g>`);
 }
 
 export function applyDefocus(image: string | Buffer, sigma: number): Promise<Buffer> {

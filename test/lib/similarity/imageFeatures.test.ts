@@ -40,6 +40,6 @@ describe('extractImageFeatures', () => {
   it('changes its output only together with IMAGE_FEATURES_VERSION', () => {
     const outputHash = hashString(extractImageFeatures(buffers).join());
 
-    expect({ version: IMAGE_FEATURES_VERSION, outputHash }).toEqual({ version: 3, outputHash: 1212765310 });
+    expect({ version: IMAGE_FEATURES_VERSION, outputHash }).toEqual({ version: 4, outputHash: 1975198541 });
   });
 });

@@ -7,6 +7,8 @@ import {
   renderGradient,
   renderScene,
   renderScreenshot,
+  renderStripes,
+  SCENE_WIDTH,
 } from './generatedImages';
 
 describe('isBlurry', () => {
@@ -26,11 +28,31 @@ describe('isBlurry', () => {
       'a small sharp subject on a blurred background',
       () => renderScene('park', { personX: 240, hasBlurredBackground: true }),
     ],
+    ['a photograph of crossing cables against the sky', () => getSamplePath('bridge-portrait')],
     ['a screenshot', () => renderScreenshot('inbox')],
     ['a clear sky', () => renderGradient('steelblue', 'lightblue')],
     ['a black frame', () => renderGradient('black', 'black')],
   ])('is false for %s', async (_description, createImage) => {
     expect(isBlurry((await analyzeImage(createImage())).features)).toBe(false);
+  });
+
+  describe.each([
+    ['cables', 3, 70],
+    ['blinds', 17, 6],
+    ['tree trunks', 35, 55],
+    ['a horizon', SCENE_WIDTH, SCENE_WIDTH],
+  ])('with the parallel edges of %s', (_description, stripeWidth, gapWidth) => {
+    it.each([0, 3, 22, 45, 70, 90])('is false at %i degrees', async (angleDegrees) => {
+      const { features } = await analyzeImage(renderStripes(stripeWidth, gapWidth, angleDegrees));
+
+      expect(isBlurry(features)).toBe(false);
+    });
+
+    it('is true when they are defocused', async () => {
+      const { features } = await analyzeImage(applyDefocus(await renderStripes(stripeWidth, gapWidth, 22), 4));
+
+      expect(isBlurry(features)).toBe(true);
+    });
   });
 });
 
@@ -41,5 +63,13 @@ describe('getSharpness', () => {
 
     expect(slight).toBeGreaterThan(moderate);
     expect(moderate).toBeGreaterThan(severe);
+  });
+
+  it('is lower for camera shake that leaves parallel streaks than for the sharp photograph', async () => {
+    const imagePath = getSamplePath('dogs');
+    const photos = await analyzeSequence([imagePath, applyHorizontalMotionBlur(imagePath, 101)]);
+    const [steady, shaken] = photos.map(({ features }) => getSharpness(features));
+
+    expect(shaken).toBeLessThan(steady);
   });
 });
