@@ -1,12 +1,13 @@
 import { areCopies } from './copies';
 import { CopyIndex } from './CopyIndex';
-import { areRetakes, hasSceneDrifted, RETAKE_NEIGHBOR_COUNT } from './retakes';
+import { areRetakes, doGroupsShareScene, type IndexedPhoto, RETAKE_NEIGHBOR_COUNT } from './retakes';
 import type { AnalyzedPhoto, SimilarGroup, SimilarityItem } from './similarity.types';
 
-/** The mutable state behind one `SimilarGroup`. Photos are identified by their index in order of addition. */
+/** The mutable state behind one `SimilarGroup`. Photos are indexed in order of addition. */
 interface Cluster<Item extends SimilarityItem> {
   firstIndex: number;
-  photoIndexes: number[];
+  /** In order of joining. */
+  members: IndexedPhoto<Item>[];
   kind: SimilarGroup['kind'];
   /** Null if the cluster has changed since the last `getGroups`. */
   snapshot: SimilarGroup<Item> | null;
@@ -14,8 +15,8 @@ interface Cluster<Item extends SimilarityItem> {
 
 /** Groups retakes and copies incrementally. Photos cannot be removed: use a new grouper for each scan. */
 export class PhotoGrouper<Item extends SimilarityItem> {
-  private readonly photos: AnalyzedPhoto<Item>[] = [];
-  private readonly copyIndex = new CopyIndex<number>();
+  private readonly entries: IndexedPhoto<Item>[] = [];
+  private readonly copyIndex = new CopyIndex<IndexedPhoto<Item>>();
   private readonly clustersByPhotoIndex = new Map<number, Cluster<Item>>();
   /** Sorted by `firstIndex`. */
   private readonly clusters: Cluster<Item>[] = [];
@@ -24,10 +25,10 @@ export class PhotoGrouper<Item extends SimilarityItem> {
   /** Add each photo once, newest first within and across batches. The cost is proportional to the batch. */
   addPhotos(photosNewestFirst: readonly AnalyzedPhoto<Item>[]): void {
     for (const photo of photosNewestFirst) {
-      const photoIndex = this.photos.length;
-      this.photos.push(photo);
-      this.linkCopies(photoIndex);
-      this.linkRetakes(photoIndex);
+      const entry = { index: this.entries.length, photo };
+      this.linkCopies(entry);
+      this.linkRetakes(entry);
+      this.entries.push(entry);
     }
   }
 
@@ -37,44 +38,43 @@ export class PhotoGrouper<Item extends SimilarityItem> {
     return this.groups;
   }
 
-  private linkCopies(photoIndex: number): void {
-    const photo = this.photos[photoIndex];
-    for (const candidateIndex of this.copyIndex.findCandidates(photo.features)) {
-      if (areCopies(this.photos[candidateIndex], photo)) this.mergeClusters(candidateIndex, photoIndex, 'copies');
+  private linkCopies(entry: IndexedPhoto<Item>): void {
+    const { index, photo } = entry;
+    for (const candidate of this.copyIndex.findCandidates(photo.features)) {
+      if (areCopies(candidate.photo, photo)) this.mergeClusters(candidate, entry, 'copies');
     }
     // Only the first of a set of copies is indexed, so that copies of copies cannot drift from it.
-    if (!this.clustersByPhotoIndex.has(photoIndex)) this.copyIndex.addValue(photo.features, photoIndex);
+    if (!this.clustersByPhotoIndex.has(index)) this.copyIndex.addValue(photo.features, entry);
   }
 
-  private linkRetakes(photoIndex: number): void {
-    const photo = this.photos[photoIndex];
-    const neighborCount = Math.min(RETAKE_NEIGHBOR_COUNT, photoIndex);
-    for (let interveningCount = 0; interveningCount < neighborCount; interveningCount++) {
-      const neighborIndex = photoIndex - 1 - interveningCount;
-      const firstIndex = this.getFirstIndex(neighborIndex);
-      if (
-        firstIndex !== this.getFirstIndex(photoIndex) &&
-        areRetakes(this.photos[neighborIndex], photo, interveningCount) &&
-        !hasSceneDrifted(this.photos[firstIndex], photo)
-      ) {
-        this.mergeClusters(neighborIndex, photoIndex, 'retakes');
+  private linkRetakes(entry: IndexedPhoto<Item>): void {
+    const neighborsNearestFirst = this.entries.slice(-RETAKE_NEIGHBOR_COUNT).reverse();
+    for (const neighbor of neighborsNearestFirst) {
+      const neighborMembers = this.getClusterMembers(neighbor);
+      const members = this.getClusterMembers(entry);
+      if (neighborMembers !== members && areRetakes(neighbor, entry) && doGroupsShareScene(neighborMembers, members)) {
+        this.mergeClusters(neighbor, entry, 'retakes');
       }
     }
   }
 
-  private getFirstIndex(photoIndex: number): number {
-    return this.clustersByPhotoIndex.get(photoIndex)?.firstIndex ?? photoIndex;
+  private getClusterMembers(entry: IndexedPhoto<Item>): readonly IndexedPhoto<Item>[] {
+    return this.clustersByPhotoIndex.get(entry.index)?.members ?? [entry];
   }
 
-  private mergeClusters(leftIndex: number, rightIndex: number, linkKind: SimilarGroup['kind']): void {
-    const left = this.getOrCreateCluster(leftIndex);
-    const right = this.getOrCreateCluster(rightIndex);
+  private mergeClusters(
+    leftEntry: IndexedPhoto<Item>,
+    rightEntry: IndexedPhoto<Item>,
+    linkKind: SimilarGroup['kind'],
+  ): void {
+    const left = this.getOrCreateCluster(leftEntry);
+    const right = this.getOrCreateCluster(rightEntry);
     if (left === right) return;
 
     const [target, source] = left.firstIndex < right.firstIndex ? [left, right] : [right, left];
-    for (const photoIndex of source.photoIndexes) {
-      target.photoIndexes.push(photoIndex);
-      this.clustersByPhotoIndex.set(photoIndex, target);
+    for (const member of source.members) {
+      target.members.push(member);
+      this.clustersByPhotoIndex.set(member.index, target);
     }
     if (linkKind === 'retakes' || source.kind === 'retakes') target.kind = 'retakes';
     this.clusters.splice(this.findClusterPosition(source.firstIndex), 1);
@@ -82,12 +82,12 @@ export class PhotoGrouper<Item extends SimilarityItem> {
     this.groups = null;
   }
 
-  private getOrCreateCluster(photoIndex: number): Cluster<Item> {
-    let cluster = this.clustersByPhotoIndex.get(photoIndex);
+  private getOrCreateCluster(entry: IndexedPhoto<Item>): Cluster<Item> {
+    let cluster = this.clustersByPhotoIndex.get(entry.index);
     if (!cluster) {
-      cluster = { firstIndex: photoIndex, photoIndexes: [photoIndex], kind: 'copies', snapshot: null };
-      this.clustersByPhotoIndex.set(photoIndex, cluster);
-      this.clusters.splice(this.findClusterPosition(photoIndex), 0, cluster);
+      cluster = { firstIndex: entry.index, members: [entry], kind: 'copies', snapshot: null };
+      this.clustersByPhotoIndex.set(entry.index, cluster);
+      this.clusters.splice(this.findClusterPosition(entry.index), 0, cluster);
     }
     return cluster;
   }
@@ -104,8 +104,8 @@ export class PhotoGrouper<Item extends SimilarityItem> {
     return low;
   }
 
-  private createSnapshot({ photoIndexes, kind }: Cluster<Item>): SimilarGroup<Item> {
-    const members = [...photoIndexes].sort((left, right) => left - right).map((index) => this.photos[index]);
-    return { id: members[0].item.id, kind, members };
+  private createSnapshot({ members, kind }: Cluster<Item>): SimilarGroup<Item> {
+    const photos = [...members].sort((left, right) => left.index - right.index).map(({ photo }) => photo);
+    return { id: photos[0].item.id, kind, members: photos };
   }
 }

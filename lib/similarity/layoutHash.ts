@@ -79,24 +79,33 @@ function countSetBits(bits: number): number {
   return ((nibbles + (nibbles >> 4)) & 0x0f0f0f0f) % 255;
 }
 
-/** The distance is 1 minus the correlation of the overlapping bits: 0 for equal hashes, about 1 for unrelated ones. */
-function doRowsMatch(leftRows: number[], rightRows: number[], overlap: Overlap, maxDistance: number): boolean {
-  const { leftBitShift, rightBitShift, rowMask, shiftY, startY, endY } = overlap;
-  const maxMismatchCount = (overlap.bitCount - (1 - maxDistance) * overlap.correlationDivisor) / 2;
+/**
+ * Returns 1 minus the correlation of the overlapping bits: 0 for equal hashes, about 1 for unrelated ones.
+ * Stops early and returns Infinity if the distance exceeds `maxDistance`.
+ */
+function getOverlapDistance(leftRows: number[], rightRows: number[], overlap: Overlap, maxDistance: number): number {
+  const { leftBitShift, rightBitShift, rowMask, shiftY, startY, endY, bitCount, correlationDivisor } = overlap;
+  const maxMismatchCount = (bitCount - (1 - maxDistance) * correlationDivisor) / 2;
   let mismatchCount = 0;
   for (let y = startY; y < endY; y++) {
     mismatchCount += countSetBits(((leftRows[y] >> leftBitShift) ^ (rightRows[y + shiftY] >> rightBitShift)) & rowMask);
-    if (mismatchCount > maxMismatchCount) return false;
+    if (mismatchCount > maxMismatchCount) return Infinity;
   }
-  return true;
+  return 1 - (bitCount - 2 * mismatchCount) / correlationDivisor;
 }
 
 export function doLayoutsMatch(left: ImageFeatures, right: ImageFeatures, maxDistance: number): boolean {
-  return doRowsMatch(readLayoutRows(left), readLayoutRows(right), FULL_OVERLAP, maxDistance);
+  return getOverlapDistance(readLayoutRows(left), readLayoutRows(right), FULL_OVERLAP, maxDistance) <= maxDistance;
 }
 
-export function doLayoutsMatchAtAnyShift(left: ImageFeatures, right: ImageFeatures, maxDistance: number): boolean {
+/** Returns the smallest distance at any shift, or Infinity if none is below `maxDistance`. */
+export function getShiftedLayoutDistance(left: ImageFeatures, right: ImageFeatures, maxDistance: number): number {
   const leftRows = readLayoutRows(left);
   const rightRows = readLayoutRows(right);
-  return SHIFTED_OVERLAPS.some((overlap) => doRowsMatch(leftRows, rightRows, overlap, maxDistance));
+  let minDistance = maxDistance;
+  for (const overlap of SHIFTED_OVERLAPS) {
+    const distance = getOverlapDistance(leftRows, rightRows, overlap, minDistance);
+    if (distance < minDistance) minDistance = distance;
+  }
+  return minDistance < maxDistance ? minDistance : Infinity;
 }

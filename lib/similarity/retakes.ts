@@ -1,18 +1,25 @@
 import { getContentKind } from './contentKind';
 import { FEATURE_FIELDS } from './featureFormat';
 import { getHistogramDistance } from './histogram';
-import { doLayoutsMatchAtAnyShift } from './layoutHash';
-import type { AnalyzedPhoto, ImageFeatures, SimilarityItem } from './similarity.types';
+import { getShiftedLayoutDistance } from './layoutHash';
+import type { AnalyzedPhoto, SimilarityItem } from './similarity.types';
 
 /** How many of the preceding photos each photo is compared with. */
 export const RETAKE_NEIGHBOR_COUNT = 4;
 export const MAX_RETAKE_INTERVAL_MS = 60_000;
 
-/** Limits on the sum of the colour, edge and layout distances, each of which is from 0 to 1. */
-const MAX_RETAKE_DISTANCE = 1.21;
-const MAX_DRIFT_DISTANCE = 1.31;
+/** The limit on the sum of the colour, edge and layout distances, each of which is from 0 to 1, and the penalty. */
+const MAX_RETAKE_DISTANCE = 1.25;
 /** Two photos with others between them are less likely to be retakes, so they must be more alike. */
 const PENALTY_PER_INTERVENING_PHOTO = 0.04;
+/** A group is represented by its first members, which bounds the cost and stops it from drifting to another scene. */
+const REPRESENTATIVE_COUNT = 4;
+
+/** A photo and its position in the sequence of all photos. */
+export interface IndexedPhoto<Item extends SimilarityItem = SimilarityItem> {
+  index: number;
+  photo: AnalyzedPhoto<Item>;
+}
 
 /** Returns Infinity if either creation time is unknown. */
 export function getCaptureIntervalMs(left: SimilarityItem, right: SimilarityItem): number {
@@ -24,19 +31,31 @@ function isScene({ item, features }: AnalyzedPhoto): boolean {
   return !item.isScreenCapture && getContentKind(features) === 'scene';
 }
 
-function areWithinDistance(left: ImageFeatures, right: ImageFeatures, maxDistance: number): boolean {
-  const colorDistance = getHistogramDistance(left, right, FEATURE_FIELDS.colorHistogram);
-  const edgeDistance = getHistogramDistance(left, right, FEATURE_FIELDS.edgeHistogram);
-  return doLayoutsMatchAtAnyShift(left, right, maxDistance - colorDistance - edgeDistance);
+/** Returns Infinity unless the distance is below `maxDistance`. A finite `maxDistance` ends the layout search early. */
+function getRetakeDistance(left: IndexedPhoto, right: IndexedPhoto, maxDistance = Infinity): number {
+  const leftFeatures = left.photo.features;
+  const rightFeatures = right.photo.features;
+  const interveningCount = Math.min(Math.abs(left.index - right.index), RETAKE_NEIGHBOR_COUNT) - 1;
+  const partialDistance =
+    PENALTY_PER_INTERVENING_PHOTO * interveningCount +
+    getHistogramDistance(leftFeatures, rightFeatures, FEATURE_FIELDS.colorHistogram) +
+    getHistogramDistance(leftFeatures, rightFeatures, FEATURE_FIELDS.edgeHistogram);
+  return partialDistance + getShiftedLayoutDistance(leftFeatures, rightFeatures, maxDistance - partialDistance);
 }
 
-export function areRetakes(left: AnalyzedPhoto, right: AnalyzedPhoto, interveningPhotoCount: number): boolean {
-  if (getCaptureIntervalMs(left.item, right.item) > MAX_RETAKE_INTERVAL_MS) return false;
-  const maxDistance = MAX_RETAKE_DISTANCE - PENALTY_PER_INTERVENING_PHOTO * interveningPhotoCount;
-  return isScene(left) && isScene(right) && areWithinDistance(left.features, right.features, maxDistance);
+export function areRetakes(left: IndexedPhoto, right: IndexedPhoto): boolean {
+  return (
+    getCaptureIntervalMs(left.photo.item, right.photo.item) <= MAX_RETAKE_INTERVAL_MS &&
+    isScene(left.photo) &&
+    isScene(right.photo) &&
+    getRetakeDistance(left, right, MAX_RETAKE_DISTANCE) < MAX_RETAKE_DISTANCE
+  );
 }
 
-/** Whether a chain of small changes has led from a group's first photo to a different scene. */
-export function hasSceneDrifted(firstPhoto: AnalyzedPhoto, photo: AnalyzedPhoto): boolean {
-  return !areWithinDistance(firstPhoto.features, photo.features, MAX_DRIFT_DISTANCE);
+/** Average linkage: one pair of photos that match by chance is not enough to merge their groups. */
+export function doGroupsShareScene(leftGroup: readonly IndexedPhoto[], rightGroup: readonly IndexedPhoto[]): boolean {
+  const distances = leftGroup
+    .slice(0, REPRESENTATIVE_COUNT)
+    .flatMap((left) => rightGroup.slice(0, REPRESENTATIVE_COUNT).map((right) => getRetakeDistance(left, right)));
+  return distances.reduce((sum, distance) => sum + distance) / distances.length < MAX_RETAKE_DISTANCE;
 }

@@ -6,6 +6,7 @@ import {
   renderScene,
   renderScreenshot,
   SCENE_WIDTH,
+  spliceScenes,
 } from './generatedImages';
 
 const RETAKE_PAIR = ['dogs', 'dogs-retake-1'].map(getSamplePath);
@@ -70,6 +71,19 @@ describe('retakes', () => {
 
     expect(groups.length).toBeGreaterThanOrEqual(3);
     for (const indexes of groups) expect(Math.max(...indexes) - Math.min(...indexes)).toBeLessThan(framesPerSceneWidth);
+  });
+
+  it('does not merge two groups through one photo that resembles both', async () => {
+    const scenes = await Promise.all(
+      ['garden', 'valley'].flatMap((seed) => [renderScene(seed), renderScene(seed, { panX: 10 })]),
+    );
+    const photos = await analyzeSequence([...scenes, spliceScenes(scenes[0], scenes[2])]);
+
+    expect(getGroupedIndexes([photos[1], photos[4]])).toEqual([[0, 1]]);
+    expect(getGroupedIndexes(photos)).toEqual([
+      [0, 1],
+      [2, 3, 4],
+    ]);
   });
 
   it.each([
