@@ -39,12 +39,23 @@ export function renderImageUri(asset: FakeAsset, maxPixelSize: number): string {
   return URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' }));
 }
 
+/**
+ * Draws at twice `size` and halves the result. A direct reduction picks one mipmap level for both axes, which blurs
+ * the short side of the picture.
+ */
+function readPixels(asset: FakeAsset, size: number): Uint8ClampedArray {
+  const context = drawAsset(asset, 2 * size, 2 * size);
+  context.resetTransform();
+  context.globalCompositeOperation = 'source-over';
+  context.drawImage(context.canvas, 0, 0, size, size);
+  return context.getImageData(0, 0, size, size).data;
+}
+
 export function renderPixelBuffers(asset: FakeAsset, { colorSize, grayscaleSize }: PixelBufferSizes): PixelBuffers {
-  const readPixels = (size: number) => drawAsset(asset, size, size).getImageData(0, 0, size, size).data;
-  const rgba = readPixels(grayscaleSize);
+  const rgba = readPixels(asset, grayscaleSize);
   // Rec. 601 luma.
   const grayscale = new Uint8Array(grayscaleSize ** 2).map((_luma, index) =>
     Math.round(0.299 * rgba[index * 4] + 0.587 * rgba[index * 4 + 1] + 0.114 * rgba[index * 4 + 2]),
   );
-  return { color: new Uint8Array(readPixels(colorSize)), grayscale };
+  return { color: new Uint8Array(readPixels(asset, colorSize)), grayscale };
 }
