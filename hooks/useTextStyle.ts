@@ -5,7 +5,7 @@ import { useLocalization } from '@/contexts';
 /** Arabic, Devanagari and CJK glyphs are taller than Latin ones. */
 const SYSTEM_FONT_LINE_HEIGHT_RATIO = 1.45;
 
-export function useTextStyle(variant: TextVariant): TextStyle {
+export function useTextStyle(variant: TextVariant): TextStyle & { lineHeight: number } {
   const { usesBundledFonts } = useLocalization();
   const { font, fontSize, lineHeight, letterSpacing } = typography[variant];
   const { fontFamily, fontWeight } = fonts[font];

@@ -29,7 +29,8 @@ function FullImageContent({ item, zoom, isActive = false, isClipped = true, comp
   const hasDetail = zoom.isZoomed && item.mediaType === 'photo' && media.imageLoad.state === 'ready';
 
   return (
-    <View style={[styles.container, isClipped && styles.clipped]}>
+    // If it were flattened while unclipped, each page turn would detach the image and its gestures from the window.
+    <View collapsable={false} style={[styles.container, isClipped && styles.clipped]}>
       <ZoomableView
         testID={`zoom-${item.id}`}
         zoom={zoom}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/ui';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui';
 import { layout, palette, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useIsLocal } from '@/hooks/mediaContentHooks';
@@ -31,7 +31,12 @@ export default function ItemToolbar({ item, children }: ItemToolbarProps) {
           </Text>
         )}
         {detail !== null && (
-          <Text variant="caption" color={palette.steelLight} numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="caption"
+            color={palette.steelLight}
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {detail}
           </Text>
         )}

@@ -128,7 +128,8 @@ const styles = StyleSheet.create({
   cover: { width: 60, height: 60, borderRadius: radius.control },
   body: { flex: 1, gap: spacing.xs },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
-  title: { flexGrow: 1 },
+  // With `flexGrow`, Yoga would squeeze the title instead of wrapping the badges.
+  title: { marginEnd: 'auto' },
   summary: { flex: 1 },
   titleSkeleton: { width: '55%', height: 16, marginVertical: 3 },
   summarySkeleton: { width: '40%', height: 11, marginVertical: 3 },

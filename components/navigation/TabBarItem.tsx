@@ -29,7 +29,8 @@ export default function TabBarItem({ icon, label, asideCount, isActive, onPress 
       onPress={onPress}
       style={styles.item}
     >
-      <View style={[styles.iconPill, isActive && { backgroundColor: colors.activeTabFill }]}>
+      {/* On Android, a flattened view that gains a background is created without its corner radius. */}
+      <View collapsable={false} style={[styles.iconPill, isActive && { backgroundColor: colors.activeTabFill }]}>
         <Icon name={icon} size={22} color={color} />
         {asideCount > 0 && (
           <View style={styles.badgeAnchor}>

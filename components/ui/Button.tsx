@@ -91,7 +91,6 @@ export default function Button({
 const styles = StyleSheet.create({
   container: { maxWidth: '100%' },
   surface: {
-    flexGrow: 1,
     minWidth: layout.minTouchTarget,
     justifyContent: 'center',
     borderRadius: radius.card,

@@ -1,4 +1,4 @@
-import { Modal as NativeModal, ScrollView, StyleSheet } from 'react-native';
+import { Modal as NativeModal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Modal as PaperModal } from 'react-native-paper';
 import { radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
@@ -9,6 +9,10 @@ import ButtonRow from './ButtonRow';
 import type { IconName } from './Icon';
 import IconTile from './IconTile';
 import Text from './Text';
+
+const MAX_WIDTH = 420;
+const WIDTH_RATIO = 0.88;
+const MAX_HEIGHT_RATIO = 0.85;
 
 interface DialogProps {
   icon: IconName;
@@ -33,6 +37,10 @@ export default function Dialog({
 }: DialogProps) {
   const { colors } = useTheme();
   const { formatMessage } = useLocalization();
+  const { width, height } = useWindowDimensions();
+  // In points, because on iOS Paper applies `width` to one view and the maximum sizes to another inside it.
+  const size = { width: Math.min(MAX_WIDTH, width * WIDTH_RATIO), maxHeight: height * MAX_HEIGHT_RATIO };
+
   return (
     <NativeModal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissAction.onPress}>
       <PaperModal
@@ -40,7 +48,7 @@ export default function Dialog({
         testID="dialog"
         onDismiss={dismissAction.onPress}
         overlayAccessibilityLabel={formatMessage('common.dismiss')}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.raisedCard }]}
+        contentContainerStyle={[styles.dialog, size, { backgroundColor: colors.raisedCard }]}
       >
         <ScrollView bounces={false} contentContainerStyle={styles.text}>
           <IconTile icon={icon} tint={isDestructive ? 'peachTint' : 'goldTint'} size={56} />
@@ -61,14 +69,6 @@ export default function Dialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    width: '88%',
-    maxWidth: 420,
-    maxHeight: '90%',
-    alignSelf: 'center',
-    gap: spacing.xl,
-    padding: spacing.xl,
-    borderRadius: radius.dialog,
-  },
+  dialog: { alignSelf: 'center', gap: spacing.xl, padding: spacing.xl, borderRadius: radius.dialog },
   text: { alignItems: 'center', gap: spacing.md },
 });

@@ -1,4 +1,4 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { TextVariant } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useTextStyle } from '@/hooks/useTextStyle';
@@ -13,19 +13,34 @@ interface TextProps extends NativeTextProps {
   /** Defaults to the theme's text colour. */
   color?: string;
   isCentered?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
-export default function Text({ variant = 'body', color, isCentered = false, style, ...props }: TextProps) {
+/** Android scales a line height by the system's whole font scale, whatever `maxFontSizeMultiplier` is. */
+function limitLineHeight(lineHeight: number, maxFontSizeMultiplier: number): number {
+  if (Platform.OS !== 'android') return lineHeight;
+  return lineHeight * Math.min(1, maxFontSizeMultiplier / PixelRatio.getFontScale());
+}
+
+export default function Text({
+  variant = 'body',
+  color,
+  isCentered = false,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+  ...props
+}: TextProps) {
   const { colors } = useTheme();
   const { direction } = useLocalization();
   const variantStyle = useTextStyle(variant);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...props}
       style={[
         styles.text,
         variantStyle,
+        { lineHeight: limitLineHeight(variantStyle.lineHeight, maxFontSizeMultiplier) },
         { color: color ?? colors.text, textAlign: isCentered ? 'center' : 'start', writingDirection: direction },
         style,
       ]}
