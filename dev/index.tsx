@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { View } from 'react-native';
 import App from '@/app/App';
 import { applyFontScale } from './applyFontScale';
+import { completeAccessibilityInfo } from './completeAccessibilityInfo';
 import { parseOptions } from './options';
 import { createDevServices } from './services/createDevServices';
 import { suppressBrowserGestures } from './suppressBrowserGestures';
@@ -22,6 +23,7 @@ async function startApp(): Promise<void> {
   removeResetParameter();
   Object.assign(window, { fakeServices: services });
   suppressBrowserGestures();
+  completeAccessibilityInfo();
 
   // react-native-web mirrors styles only below a `View` with a `dir` prop.
   const directionProps = { dir: document.dir };

@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useStore } from 'zustand';
 import { motion } from '@/constants/theme';
 import { useLocalization, useStores } from '@/contexts';
@@ -8,6 +7,7 @@ import { createDeckStore } from '@/stores/deckStore';
 import type { Choice, Collection } from '@/types/decision.types';
 import type { MediaItem } from '@/types/media.types';
 import { useFocusedDecisions } from './focusedSelectors';
+import { announceMessage } from './useAnnouncement';
 import { useCollectionItems } from './useCollectionItems';
 
 /** The state and actions of the Sorter. Mount it only after the library and the decisions have loaded. */
@@ -39,7 +39,7 @@ export function useSorter(initialCollection: Collection) {
     (item: MediaItem, choice: Choice) => {
       if (!deckStore.getState().decideItem(item, choice)) return;
       updatePreferences({ hasSeenSwipeHint: true });
-      AccessibilityInfo.announceForAccessibility(formatMessage(`choices.${choice}State`));
+      announceMessage(formatMessage(`choices.${choice}State`));
     },
     [deckStore, updatePreferences, formatMessage],
   );
@@ -54,7 +54,7 @@ export function useSorter(initialCollection: Collection) {
 
   function undoLastStep(): void {
     const count = deckStore.getState().undoLastStep()?.entries.length ?? 0;
-    if (count === 1) AccessibilityInfo.announceForAccessibility(formatMessage('sorter.undone'));
+    if (count === 1) announceMessage(formatMessage('sorter.undone'));
     if (count > 1) {
       stores.toastStore
         .getState()

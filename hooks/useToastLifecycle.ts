@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { useToastStore } from './storeSelectors';
+import { announceMessage } from './useAnnouncement';
 
 /** Long enough to read the three sentences that follow a deletion. */
 const TOAST_DURATION_MS = 7000;
@@ -12,7 +12,7 @@ export function useToastLifecycle(): void {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
+    announceMessage(toast.message);
     const timer = setTimeout(() => dismissToast(toast.id), TOAST_DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast, dismissToast]);

@@ -10,7 +10,7 @@ export default function InputBlocker() {
       <View
         accessible
         aria-busy
-        aria-modal
+        accessibilityViewIsModal
         aria-label={formatMessage('common.loading')}
         style={StyleSheet.absoluteFill}
       />

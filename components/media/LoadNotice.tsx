@@ -2,6 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button, Icon, Text } from '@/components/ui';
 import { palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
+import { useLiveRegionFallback } from '@/hooks/useAnnouncement';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import type { LoadState } from '@/lib/media/loadState';
 
@@ -17,15 +18,20 @@ const UNREADABLE_TITLE_KEYS = { image: 'media.unreadableTitle', clip: 'media.unp
 interface LoadNoticeProps {
   state: NoticeState;
   subject: 'image' | 'clip';
+  /** False on a card or page that is mounted in advance. */
+  isAnnounced: boolean;
   onRetry(): void;
 }
 
 /** Says why an image or a clip is not shown. Touches outside its button reach the item under it. */
-export default function LoadNotice({ state, subject, onRetry }: LoadNoticeProps) {
+export default function LoadNotice({ state, subject, isAnnounced, onRetry }: LoadNoticeProps) {
   const { formatMessage } = useLocalization();
   const { isShort } = useLayoutClass();
   const isUnreadable = state === 'unreadable';
   const canRetry = isUnreadable || state === 'cloudError';
+  const title = formatMessage(isUnreadable ? UNREADABLE_TITLE_KEYS[subject] : `media.${state}Title`);
+  useLiveRegionFallback(isAnnounced && state !== 'downloading' ? title : null);
+
   return (
     <View style={[styles.row, styles.notice]}>
       <View accessible aria-live="polite" style={[styles.row, styles.message]}>
@@ -40,7 +46,7 @@ export default function LoadNotice({ state, subject, onRetry }: LoadNoticeProps)
         )}
         <View style={styles.texts}>
           <Text variant="label" color={palette.white}>
-            {formatMessage(isUnreadable ? UNREADABLE_TITLE_KEYS[subject] : `media.${state}Title`)}
+            {title}
           </Text>
           {!isShort && state !== 'cloudError' && (
             <Text variant="caption" color={palette.white}>

@@ -7,11 +7,13 @@ import VideoControls from './VideoControls';
 
 function renderControls({ item, isActive, imageLoad, playback }: ItemMedia) {
   if (playback.isEnabled && hasLoadNotice(playback.load.state)) {
-    return <LoadNotice state={playback.load.state} subject="clip" onRetry={playback.load.retryLoad} />;
+    return (
+      <LoadNotice state={playback.load.state} subject="clip" isAnnounced={isActive} onRetry={playback.load.retryLoad} />
+    );
   }
   if (item.mediaType === 'video') return isActive && <VideoControls store={playback.store} />;
   if (hasLoadNotice(imageLoad.state)) {
-    return <LoadNotice state={imageLoad.state} subject="image" onRetry={imageLoad.retryLoad} />;
+    return <LoadNotice state={imageLoad.state} subject="image" isAnnounced={isActive} onRetry={imageLoad.retryLoad} />;
   }
   return isActive && item.isLivePhoto && <LivePhotoButton playback={playback} />;
 }

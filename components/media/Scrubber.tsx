@@ -7,7 +7,8 @@ import { layout, palette, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import type { PlaybackStore } from '@/stores/playbackStore';
 
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+/** iOS sends both for any adjustable view, and would list declared ones under their English names. */
+const ACCESSIBILITY_ACTIONS = Platform.OS === 'ios' ? [] : [{ name: 'increment' }, { name: 'decrement' }];
 const ACCESSIBILITY_STEP_COUNT = 10;
 
 /** The elapsed time and the slider. It is the only component that renders on a time update. */

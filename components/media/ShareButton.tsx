@@ -18,7 +18,14 @@ export default function ShareButton({ item }: { item: MediaItem }) {
         disabled={isSharing}
         onPress={() => void startShare()}
       />
-      {isSharing && <ActivityIndicator aria-hidden color={palette.white} style={StyleSheet.absoluteFill} />}
+      {isSharing && (
+        <ActivityIndicator
+          accessibilityElementsHidden
+          importantForAccessibility="no-hide-descendants"
+          color={palette.white}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useDecisionStore } from '@/hooks/storeSelectors';
@@ -12,6 +12,9 @@ const TABS = [
   { routeName: 'Settings', icon: 'settings', labelKey: 'settings.title' },
 ] as const;
 
+/** iOS derives no trait from `tablist`, and Android no role description from `tabbar`. */
+const TAB_LIST_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 export default function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
   const { formatMessage } = useLocalization();
@@ -22,7 +25,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
     <View
       style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.border, paddingBottom: insets.bottom }]}
     >
-      <View role="tablist" style={styles.items}>
+      <View accessibilityRole={TAB_LIST_ROLE} style={styles.items}>
         {TABS.map(({ routeName, icon, labelKey }) => (
           <TabBarItem
             key={routeName}

@@ -1,9 +1,10 @@
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { withTiming, type SharedValue } from 'react-native-reanimated';
 import { layout, palette, radius, spacing } from '@/constants/theme';
 import { usePreferencesStore } from '@/hooks/storeSelectors';
 import { CARD_TIMING } from '@/hooks/useCardMotion';
+import { useDeferredFocus } from '@/hooks/useDeferredFocus';
 import { getTopCards, type Deck } from '@/lib/decisions/deck';
 import type { CardTransition } from '@/stores/deckStore';
 import type { Choice } from '@/types/decision.types';
@@ -23,7 +24,13 @@ interface CardStackProps {
   onAccessibilityChoice(item: MediaItem, choice: Choice): void;
 }
 
-export default function CardStack({ deck, transition, isSettled, ...sharedProps }: CardStackProps) {
+export default function CardStack({
+  deck,
+  transition,
+  isSettled,
+  onAccessibilityChoice,
+  ...sharedProps
+}: CardStackProps) {
   const { dragProgress } = sharedProps;
   const cardWidth = Math.min(useWindowDimensions().width, layout.contentColumn.maxWidth) - 2 * spacing.lg;
   const hasSeenSwipeHint = usePreferencesStore((state) => state.preferences.hasSeenSwipeHint);
@@ -40,6 +47,16 @@ export default function CardStack({ deck, transition, isSettled, ...sharedProps 
     dragProgress.set(withTiming(0, CARD_TIMING));
   }, [topId, dragProgress]);
 
+  // An accessibility action removes the focused card, so the focus moves to the next one.
+  const { targetRef: topCardRef, requestFocus } = useDeferredFocus(isSettled);
+  const handleAccessibilityChoice = useCallback(
+    (item: MediaItem, choice: Choice) => {
+      requestFocus();
+      onAccessibilityChoice(item, choice);
+    },
+    [requestFocus, onAccessibilityChoice],
+  );
+
   return (
     <View style={[styles.stack, { width: cardWidth }]}>
       {cards.length > 1 && <View style={styles.deckEdge} />}
@@ -51,6 +68,8 @@ export default function CardStack({ deck, transition, isSettled, ...sharedProps 
           cardWidth={cardWidth}
           transition={transition?.item.id === card.item.id ? transition : null}
           isSettled={isSettled && card.item.id === topId}
+          accessibleRef={card.item.id === topId ? topCardRef : undefined}
+          onAccessibilityChoice={handleAccessibilityChoice}
         />
       ))}
       {!hasSeenSwipeHint && <SwipeHint dragProgress={dragProgress} />}

@@ -1,4 +1,4 @@
-import { memo, useCallback } from 'react';
+import { memo, useCallback, type ComponentRef, type Ref } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector, useSimultaneousGestures } from 'react-native-gesture-handler';
 import Animated, { type SharedValue } from 'react-native-reanimated';
@@ -26,11 +26,13 @@ interface SwipeCardProps extends ItemChoice {
   isSettled: boolean;
   cardWidth: number;
   dragProgress: SharedValue<number>;
+  /** Receives the view that screen readers focus. */
+  accessibleRef?: Ref<ComponentRef<typeof View>>;
   onSwipe(item: MediaItem, choice: Choice): void;
   onAccessibilityChoice(item: MediaItem, choice: Choice): void;
 }
 
-function SwipeCard(props: SwipeCardProps) {
+function SwipeCard({ accessibleRef, ...props }: SwipeCardProps) {
   const { item, choice, stackIndex, transition, cardWidth, dragProgress, onSwipe, onAccessibilityChoice } = props;
   const { formatMessage } = useLocalization();
   const label = joinLabels(useItemLabel(item), choice && formatMessage(`choices.${choice}State`));
@@ -55,11 +57,13 @@ function SwipeCard(props: SwipeCardProps) {
   }
 
   return (
-    <View aria-hidden={!isTop} style={[StyleSheet.absoluteFill, !isTop && styles.inert]}>
+    // If it were flattened while on top, each swipe would detach two cards and their images from the window.
+    <View collapsable={false} aria-hidden={!isTop} style={[StyleSheet.absoluteFill, !isTop && styles.inert]}>
       <Animated.View testID={`card-${item.id}`} style={[styles.card, cardStyle]}>
         {/* Not a parent of the content, so that screen readers reach its controls and a scrub starts no drag. */}
         <GestureDetector gesture={gesture}>
           <View
+            ref={accessibleRef}
             accessible
             testID={isTop ? 'top-card' : undefined}
             role="img"

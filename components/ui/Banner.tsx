@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Banner as PaperBanner } from 'react-native-paper';
 import { palette, radius, spacing, type Tint } from '@/constants/theme';
+import { useLiveRegionFallback } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import type { LabeledAction } from '@/types/ui.types';
 import Button from './Button';
@@ -20,6 +21,7 @@ const TINTS: Record<BannerTone, Tint> = { info: 'blueTint', warning: 'peachTint'
 
 export default function Banner({ icon, message, tone = 'info', actions = [] }: BannerProps) {
   const { colors } = useTheme();
+  useLiveRegionFallback(tone === 'warning' ? message : null);
   return (
     <View style={[styles.container, { backgroundColor: colors[TINTS[tone]] }]}>
       <PaperBanner

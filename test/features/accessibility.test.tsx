@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import {
   advanceTime,
   launchApp,
@@ -10,6 +9,7 @@ import {
   pressElement,
 } from '@/test/support/appDriver';
 import { createAssets, createDevice, getStoredChoices } from '@/test/support/device';
+import { getAnnouncements, getFocusedLabels, resetScreenReader } from '@/test/support/screenReader';
 
 /** Runs a custom action as a screen reader does: chosen by its label from those that `element` offers. */
 async function performAction(element: ReturnType<typeof screen.getByRole>, actionLabel: string): Promise<void> {
@@ -20,6 +20,8 @@ async function performAction(element: ReturnType<typeof screen.getByRole>, actio
 }
 
 const getCard = () => screen.getByRole('img', { name: /^Photo/ });
+
+beforeEach(resetScreenReader);
 
 test('a month is sorted, reviewed and deleted through accessibility actions alone', async () => {
   const assets = createAssets(4);
@@ -41,20 +43,44 @@ test('a month is sorted, reviewed and deleted through accessibility actions alon
 test('a decision and its Undo are announced', async () => {
   await launchApp(createDevice(createAssets(2)));
   await openMonth();
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
   await performAction(getCard(), 'Aside');
   await pressButton('Undo');
 
-  expect(announce.mock.calls).toEqual([['Set aside'], ['Choice undone']]);
+  expect(getAnnouncements()).toEqual(['Set aside', 'Choice undone']);
 });
 
 test('the result of a deletion is announced once', async () => {
   await launchInReview(createAssets(2));
-  const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
   await pressButton('Delete 2 items');
   await openTab('Months');
 
-  expect(announce.mock.calls).toEqual([[expect.stringMatching(/^2 items moved to/)]]);
+  expect(getAnnouncements()).toEqual([expect.stringMatching(/^2 items moved to/)]);
+});
+
+test('an action on a card moves the focus to the next card', async () => {
+  await launchApp(createDevice(createAssets(2)));
+  await openMonth();
+
+  await performAction(getCard(), 'Keep');
+
+  expect(getFocusedLabels()).toEqual([getCard().props['aria-label']]);
+});
+
+test('the Keep button keeps the focus', async () => {
+  await launchApp(createDevice(createAssets(2)));
+  await openMonth();
+
+  await pressButton('Keep');
+
+  expect(getFocusedLabels()).toEqual([]);
+});
+
+test('a menu moves the focus to its first item', async () => {
+  await launchInReview(createAssets(2));
+
+  await pressButton('All months');
+
+  expect(getFocusedLabels()).toEqual(['All months']);
 });
