@@ -3,7 +3,7 @@ import type { LibraryAccess } from '@/types/media.types';
 import type { AccessService } from '@/types/services.types';
 import { logError } from '@/utils/logger';
 
-export interface AccessStoreState {
+interface AccessStoreState {
   /** Null until the first successful read. */
   access: LibraryAccess | null;
   hasFailed: boolean;

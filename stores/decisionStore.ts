@@ -24,7 +24,7 @@ export interface DecisionReader {
   getAsideItems(): MediaItem[];
 }
 
-export interface DecisionStoreState {
+interface DecisionStoreState {
   isLoaded: boolean;
   decisions: DecisionReader;
   asideCount: number;

@@ -21,7 +21,7 @@ import type { DecisionStore } from './decisionStore';
 import type { LibraryStore } from './libraryStore';
 import type { SizeStore } from './sizeStore';
 
-export interface DeletionStoreState {
+interface DeletionStoreState {
   /** The completed records. */
   records: DeletionRecord[];
   isDeleting: boolean;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DiskSpace, LocaleSettings, Services } from '@/types/services.types';
 import { runInBackground } from '@/utils/logger';
 
-export interface DeviceStoreState {
+interface DeviceStoreState {
   isForeground: boolean;
   isOnline: boolean;
   localeSettings: LocaleSettings;

@@ -14,7 +14,7 @@ import { createSerialTask, yieldToEventLoop } from '@/utils/async';
 import { logError } from '@/utils/logger';
 import type { AccessStore } from './accessStore';
 
-export interface LibraryStoreState {
+interface LibraryStoreState {
   index: LibraryIndex;
   /** `partial`: `index` holds only the first page, so any month may lack items. */
   status: 'loading' | 'partial' | 'complete';

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 /** The condition of the key-value store, for the screens that report its failures. */
-export interface PersistenceStoreState {
+interface PersistenceStoreState {
   hasReadFailed: boolean;
   /** True from a failed write until a retry succeeds. */
   hasWriteFailed: boolean;

@@ -5,7 +5,7 @@ import { TIME_UPDATE_INTERVAL_SEC } from '@/constants/media';
 export type PlaybackStatus = 'playing' | 'paused' | 'ended';
 
 /** The playback of one card or viewer page. It outlives its player, and applies to the next one that is attached. */
-export interface PlaybackStoreState {
+interface PlaybackStoreState {
   player: VideoPlayer | null;
   /** Before `activatePlayer`, `playing` means that playback starts then. */
   status: PlaybackStatus;

@@ -9,7 +9,7 @@ import {
   type Preferences,
 } from '@/lib/persistence/preferencesFormat';
 
-export interface PreferencesStoreState {
+interface PreferencesStoreState {
   preferences: Preferences;
   /** `unsupported`: a newer release wrote the stored data, so nothing may be written. */
   status: 'loading' | 'loaded' | 'unsupported';

@@ -12,7 +12,7 @@ import { createSerialTask, yieldToEventLoop } from '@/utils/async';
 import { logError } from '@/utils/logger';
 import type { LibraryStore } from './libraryStore';
 
-export interface SizeStoreState {
+interface SizeStoreState {
   /** Replaced whenever more sizes are known, so it can be a dependency. */
   sizes: SizeReader;
   /** False until the size of every listed item has been requested once. */

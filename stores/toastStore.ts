@@ -7,7 +7,7 @@ export interface ToastContent {
   action?: LabeledAction;
 }
 
-export interface ToastStoreState {
+interface ToastStoreState {
   toast: (ToastContent & { id: number }) | null;
   /** Replaces the current toast and returns the id of the new one. */
   presentToast(content: ToastContent): number;

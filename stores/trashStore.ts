@@ -19,7 +19,7 @@ export interface TrashActionResult {
   failedCount: number;
 }
 
-export interface TrashStoreState {
+interface TrashStoreState {
   /** The assets that this app trashed and that are still in the trash. Null until loaded, and always on iOS. */
   trashedAssets: TrashedAsset[] | null;
   hasFailed: boolean;

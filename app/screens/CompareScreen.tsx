@@ -5,7 +5,7 @@ import StackHeader from '@/components/common/StackHeader';
 import Compare from '@/components/similar/Compare';
 import { EmptyState } from '@/components/ui';
 import { useLocalization } from '@/contexts';
-import { useUnresolvedGroups } from '@/hooks/useUnresolvedGroups';
+import { useUnresolvedGroups } from '@/hooks/similar/useUnresolvedGroups';
 import type { RootStackParamList } from '@/types/navigation.types';
 
 export default function CompareScreen({ route, navigation }: NativeStackScreenProps<RootStackParamList, 'Compare'>) {

@@ -7,10 +7,10 @@ import GridActions from '@/components/grid/GridActions';
 import SortAgainMenu from '@/components/grid/SortAgainMenu';
 import { Text } from '@/components/ui';
 import { palette } from '@/constants/theme';
+import { useGridSelection } from '@/hooks/grid/useGridSelection';
+import { useSelectionSummary } from '@/hooks/grid/useSelectionSummary';
 import { useCollectionItems } from '@/hooks/useCollectionItems';
 import { useCollectionTitle } from '@/hooks/useCollectionTitle';
-import { useGridSelection } from '@/hooks/useGridSelection';
-import { useSelectionSummary } from '@/hooks/useSelectionSummary';
 import type { RootStackParamList } from '@/types/navigation.types';
 
 export default function GridScreen({ route }: NativeStackScreenProps<RootStackParamList, 'Grid'>) {

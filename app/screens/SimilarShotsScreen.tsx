@@ -5,8 +5,8 @@ import NoGroupsState from '@/components/similar/NoGroupsState';
 import ScanIntro from '@/components/similar/ScanIntro';
 import ScanNotices from '@/components/similar/ScanNotices';
 import SimilarHeader from '@/components/similar/SimilarHeader';
+import { useUnresolvedGroups } from '@/hooks/similar/useUnresolvedGroups';
 import { useScanStore } from '@/hooks/storeSelectors';
-import { useUnresolvedGroups } from '@/hooks/useUnresolvedGroups';
 
 export default function SimilarShotsScreen() {
   const status = useScanStore((state) => state.status);

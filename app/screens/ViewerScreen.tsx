@@ -8,8 +8,8 @@ import ViewerPage from '@/components/viewer/ViewerPage';
 import { palette } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useFocusedDecisions, useFocusedIndex } from '@/hooks/focusedSelectors';
+import { useViewerPager } from '@/hooks/media/useViewerPager';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useViewerPager } from '@/hooks/useViewerPager';
 import { getItemsByIds } from '@/lib/collections/collectionItems';
 import type { RootStackParamList } from '@/types/navigation.types';
 

@@ -5,9 +5,9 @@ import DirectionalView from '@/components/common/DirectionalView';
 import { Button, ButtonRow, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
+import type { GridSelection } from '@/hooks/grid/useGridSelection';
 import { useDecisionStore } from '@/hooks/storeSelectors';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { GridSelection } from '@/hooks/useGridSelection';
 import { useTheme } from '@/hooks/useTheme';
 import { joinDetails } from '@/utils/text';
 

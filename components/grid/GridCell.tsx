@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Thumbnail from '@/components/media/Thumbnail';
-import { Icon, ScalePressable } from '@/components/ui';
-import type { ScalePressableProps } from '@/components/ui/ScalePressable';
+import { Icon, ScalePressable, type ScalePressableProps } from '@/components/ui';
 import { palette, radius, spacing } from '@/constants/theme';
 
 export interface GridCellProps extends ScalePressableProps {

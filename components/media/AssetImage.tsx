@@ -1,5 +1,5 @@
 import type { ComponentProps } from 'react';
-import { useImageSource } from '@/hooks/mediaContentHooks';
+import { useImageSource } from '@/hooks/media/mediaContentHooks';
 import MediaImage from './MediaImage';
 
 interface AssetImageProps extends Omit<ComponentProps<typeof MediaImage>, 'source'> {

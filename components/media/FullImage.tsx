@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import type { SingleGesture } from 'react-native-gesture-handler';
+import { useItemMedia } from '@/hooks/media/useItemMedia';
+import type { ZoomState } from '@/hooks/media/useZoomState';
 import { useItemLabel } from '@/hooks/useItemLabel';
-import { useItemMedia } from '@/hooks/useItemMedia';
-import type { ZoomState } from '@/hooks/useZoomState';
 import type { MediaItem } from '@/types/media.types';
 import AssetImage from './AssetImage';
 import ItemImage from './ItemImage';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui';
 import { palette, radius } from '@/constants/theme';
-import { useLocalThumbnail } from '@/hooks/mediaContentHooks';
-import type { ItemMedia } from '@/hooks/useItemMedia';
+import { useLocalThumbnail } from '@/hooks/media/mediaContentHooks';
+import type { ItemMedia } from '@/hooks/media/useItemMedia';
 import AssetImage from './AssetImage';
 import MediaImage from './MediaImage';
 

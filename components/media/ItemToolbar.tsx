@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui';
 import { layout, palette, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
-import { useIsLocal } from '@/hooks/mediaContentHooks';
+import { useIsLocal } from '@/hooks/media/mediaContentHooks';
 import { useSizeStore } from '@/hooks/storeSelectors';
 import type { MediaItem } from '@/types/media.types';
 import { formatDimensions } from '@/utils/text';

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { Icon, ScalePressable, Text } from '@/components/ui';
 import { layout, palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
-import type { Playback } from '@/hooks/usePlayback';
+import type { Playback } from '@/hooks/media/usePlayback';
 
 export default function LivePhotoButton({ playback: { store, isEnabled } }: { playback: Playback }) {
   const label = useLocalization().formatMessage(isEnabled ? 'playback.stopLive' : 'playback.playLive');

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { layout, spacing } from '@/constants/theme';
-import type { ItemMedia } from '@/hooks/useItemMedia';
+import type { ItemMedia } from '@/hooks/media/useItemMedia';
 import LivePhotoButton from './LivePhotoButton';
 import LoadNotice, { hasLoadNotice } from './LoadNotice';
 import VideoControls from './VideoControls';

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, useState } from 'react';
-import { useLocalThumbnail } from '@/hooks/mediaContentHooks';
+import { useLocalThumbnail } from '@/hooks/media/mediaContentHooks';
 import AssetImage from './AssetImage';
 import MediaImage from './MediaImage';
 

@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui';
 import { palette } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
-import { useItemShare } from '@/hooks/useItemShare';
+import { useItemShare } from '@/hooks/media/useItemShare';
 import type { MediaItem } from '@/types/media.types';
 
 export default function ShareButton({ item }: { item: MediaItem }) {

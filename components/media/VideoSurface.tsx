@@ -1,7 +1,7 @@
 import { VideoView } from 'expo-video';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import type { Playback } from '@/hooks/usePlayback';
+import type { Playback } from '@/hooks/media/usePlayback';
 
 /** The picture of a playing clip. It is transparent until the first frame, so the image under it is the poster. */
 export default function VideoSurface({ playback }: { playback: Playback }) {

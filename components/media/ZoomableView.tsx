@@ -4,8 +4,8 @@ import { GestureDetector, useCompetingGestures, type SingleGesture } from 'react
 import Animated from 'react-native-reanimated';
 import { DOUBLE_TAP_ZOOM_SCALE } from '@/constants/media';
 import { useLocalization } from '@/contexts';
-import { useZoomGesture } from '@/hooks/useZoomGesture';
-import type { ZoomState } from '@/hooks/useZoomState';
+import { useZoomGesture } from '@/hooks/media/useZoomGesture';
+import type { ZoomState } from '@/hooks/media/useZoomState';
 import { createZoomLayout, getDetailScale, type Size } from '@/lib/zoom/zoomGeometry';
 
 interface ZoomableViewProps {

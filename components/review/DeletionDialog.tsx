@@ -1,7 +1,7 @@
 import { Dialog } from '@/components/ui';
 import { DELETION_BATCH_SIZE } from '@/constants/limits';
 import { useLocalization } from '@/contexts';
-import type { DeletionDialogState } from '@/hooks/useDeletionFlow';
+import type { DeletionDialogState } from '@/hooks/review/useDeletionFlow';
 import { getBatchCount } from '@/lib/deletion/deleteInBatches';
 
 interface DeletionDialogProps extends DeletionDialogState {

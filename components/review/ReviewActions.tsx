@@ -3,9 +3,9 @@ import ActionBar from '@/components/common/ActionBar';
 import { Button, ButtonRow, Icon, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLocalization, useServices } from '@/contexts';
+import { useReturnToKept } from '@/hooks/review/useReturnToKept';
 import { useDeletionStore } from '@/hooks/storeSelectors';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
-import { useReturnToKept } from '@/hooks/useReturnToKept';
 import { useTheme } from '@/hooks/useTheme';
 import type { MediaItem } from '@/types/media.types';
 

@@ -3,8 +3,8 @@ import TabHeader from '@/components/common/TabHeader';
 import { Button, Text } from '@/components/ui';
 import { palette, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
-import type { ReviewSelection } from '@/hooks/useReviewSelection';
-import { useSelectionSummary } from '@/hooks/useSelectionSummary';
+import { useSelectionSummary } from '@/hooks/grid/useSelectionSummary';
+import type { ReviewSelection } from '@/hooks/review/useReviewSelection';
 import type { ReviewFilters } from '@/lib/review/reviewSections';
 import ReviewFilterChips from './ReviewFilterChips';
 

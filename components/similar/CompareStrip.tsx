@@ -3,7 +3,7 @@ import ChoiceMark from '@/components/common/ChoiceMark';
 import Thumbnail from '@/components/media/Thumbnail';
 import { ScalePressable } from '@/components/ui';
 import { palette, radius, spacing } from '@/constants/theme';
-import { useMemberLabel } from '@/hooks/useMemberLabel';
+import { useMemberLabel } from '@/hooks/similar/useMemberLabel';
 import type { MarkedMember } from '@/lib/scan/marks';
 
 const CELL_SIZE = 52;

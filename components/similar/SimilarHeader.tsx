@@ -1,9 +1,9 @@
 import StackHeader from '@/components/common/StackHeader';
 import { IconButton } from '@/components/ui';
 import { useLocalization } from '@/contexts';
+import { useMarkedAsideSize } from '@/hooks/similar/useUnresolvedGroups';
 import { useDecisionStore, useScanStore } from '@/hooks/storeSelectors';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useMarkedAsideSize } from '@/hooks/useUnresolvedGroups';
 import type { ScanStatus } from '@/lib/scan/scan.types';
 import type { UnresolvedGroup } from '@/lib/scan/unresolvedGroups';
 import { joinDetails } from '@/utils/text';

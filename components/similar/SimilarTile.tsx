@@ -1,8 +1,8 @@
 import CollectionTile from '@/components/months/CollectionTile';
 import { useLocalization, useStores } from '@/contexts';
 import { useFocusedValue } from '@/hooks/focusedSelectors';
+import { useMarkedAsideSize, useUnresolvedGroups } from '@/hooks/similar/useUnresolvedGroups';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useMarkedAsideSize, useUnresolvedGroups } from '@/hooks/useUnresolvedGroups';
 
 const STATUS_MESSAGE_KEYS = {
   notStarted: 'scan.notStarted',

@@ -3,7 +3,7 @@ import BlurredBackdrop from '@/components/media/BlurredBackdrop';
 import ItemImage from '@/components/media/ItemImage';
 import MediaControls from '@/components/media/MediaControls';
 import VideoSurface from '@/components/media/VideoSurface';
-import type { ItemMedia } from '@/hooks/useItemMedia';
+import type { ItemMedia } from '@/hooks/media/useItemMedia';
 
 /** The whole item over a blurred copy of itself. Only its controls receive touches. */
 export default function CardContent({ media }: { media: ItemMedia }) {

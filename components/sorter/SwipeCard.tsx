@@ -4,10 +4,10 @@ import { GestureDetector, useSimultaneousGestures } from 'react-native-gesture-h
 import Animated, { type SharedValue } from 'react-native-reanimated';
 import { palette, radius } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
-import { useCardMotion } from '@/hooks/useCardMotion';
+import { useItemMedia } from '@/hooks/media/useItemMedia';
+import { useCardMotion } from '@/hooks/sorter/useCardMotion';
+import { useSwipeGesture } from '@/hooks/sorter/useSwipeGesture';
 import { useItemLabel } from '@/hooks/useItemLabel';
-import { useItemMedia } from '@/hooks/useItemMedia';
-import { useSwipeGesture } from '@/hooks/useSwipeGesture';
 import type { CardTransition } from '@/stores/deckStore';
 import type { Choice, ItemChoice } from '@/types/decision.types';
 import type { MediaItem } from '@/types/media.types';

@@ -15,7 +15,7 @@ import DirectionalView from '@/components/common/DirectionalView';
 import { COMPACT_FONT_SCALE, Icon, Text } from '@/components/ui';
 import { palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
-import { CARD_TIMING } from '@/hooks/useCardMotion';
+import { CARD_TIMING } from '@/hooks/sorter/useCardMotion';
 import type { Choice } from '@/types/decision.types';
 
 const HAND_TRAVEL = 12;

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar, Text } from '@/components/ui';
 import { palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
-import { useDiskUsage } from '@/hooks/useDiskUsage';
+import { useDiskUsage } from '@/hooks/storage/useDiskUsage';
 
 /** Free space, the usage bar and its legend, for the Storage header. */
 export default function DiskOverview() {

@@ -1,9 +1,9 @@
 import { ListRow, ListSection } from '@/components/ui';
 import { useLocalization, useServices } from '@/contexts';
 import { useFocusedDecisions, useFocusedSizes } from '@/hooks/focusedSelectors';
+import { useTrashedAssets } from '@/hooks/storage/useTrashedAssets';
 import { useDeletionStore, useDeviceStore } from '@/hooks/storeSelectors';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useTrashedAssets } from '@/hooks/useTrashedAssets';
 import { getRecentlyDeletedTotal } from '@/lib/deletion/deletionRecords';
 import { sumSizes } from '@/lib/sizes/sizeTotals';
 

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, ProgressBar, ScalePressable, Text } from '@/components/ui';
 import { layout, palette, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
+import { useDiskUsage } from '@/hooks/storage/useDiskUsage';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useDiskUsage } from '@/hooks/useDiskUsage';
 import { joinLabels } from '@/utils/text';
 
 /** The storage bar in the Months header. */

@@ -4,8 +4,8 @@ import ActionBar from '@/components/common/ActionBar';
 import { Button, ButtonRow, Dialog, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
+import { useTrashActions } from '@/hooks/storage/useTrashActions';
 import { useTheme } from '@/hooks/useTheme';
-import { useTrashActions } from '@/hooks/useTrashActions';
 
 interface TrashActionsProps {
   selectedIds: string[];

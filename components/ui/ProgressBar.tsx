@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 import { palette, radius } from '@/constants/theme';
 
-export interface ProgressSegment {
+interface ProgressSegment {
   value: number;
   color: string;
 }

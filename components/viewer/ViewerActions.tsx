@@ -4,8 +4,8 @@ import ItemToolbar from '@/components/media/ItemToolbar';
 import { Button, IconButton } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
-import { useReturnToKept } from '@/hooks/useReturnToKept';
-import type { ViewerPager } from '@/hooks/useViewerPager';
+import type { ViewerPager } from '@/hooks/media/useViewerPager';
+import { useReturnToKept } from '@/hooks/review/useReturnToKept';
 import type { MediaItem } from '@/types/media.types';
 
 interface ViewerActionsProps {

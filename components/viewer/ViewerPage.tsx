@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import FullImage from '@/components/media/FullImage';
-import { useViewerDrags, type ViewerPager } from '@/hooks/useViewerPager';
-import { useZoomState } from '@/hooks/useZoomState';
+import { useViewerDrags, type ViewerPager } from '@/hooks/media/useViewerPager';
+import { useZoomState } from '@/hooks/media/useZoomState';
 import { getDismissProgress } from '@/lib/zoom/viewerDrag';
 import type { MediaItem } from '@/types/media.types';
 

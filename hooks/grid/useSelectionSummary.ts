@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useLocalization } from '@/contexts';
+import { useFocusedSizes } from '@/hooks/focusedSelectors';
 import type { MediaItem } from '@/types/media.types';
-import { useFocusedSizes } from './focusedSelectors';
 
 /** Returns the count and size of `selectedItems` as one line. */
 export function useSelectionSummary(selectedItems: MediaItem[], totalCount: number): string {

@@ -1,9 +1,9 @@
 import { useCallback, useRef } from 'react';
 import { GROUP_APPLY_DEBOUNCE_MS } from '@/constants/scan';
 import { useLocalization } from '@/contexts';
+import { useBulkDecision } from '@/hooks/useBulkDecision';
 import { getItemMonthCollection } from '@/lib/collections/collectionItems';
 import { countMarks, type MarkedMember } from '@/lib/scan/marks';
-import { useBulkDecision } from './useBulkDecision';
 
 /** Returns a function that records the marks of one group as one undo step, or returns false for a repeated press. */
 export function useApplyMarks(): (members: MarkedMember[]) => boolean {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
+import { useMarkStore } from '@/hooks/storeSelectors';
+import { useHaptics } from '@/hooks/useHaptics';
 import { getMarkedMembers } from '@/lib/scan/marks';
 import type { UnresolvedGroup } from '@/lib/scan/unresolvedGroups';
-import { useMarkStore } from './storeSelectors';
-import { useHaptics } from './useHaptics';
 
 export function useGroupMarks(group: UnresolvedGroup) {
   const overrides = useMarkStore((state) => state.overrides);

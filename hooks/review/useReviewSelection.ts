@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
+import { useFocusedDecisions } from '@/hooks/focusedSelectors';
 import { getItemIds } from '@/lib/library/mediaItems';
 import {
   createReviewSections,
@@ -7,7 +8,6 @@ import {
   type ReviewFilters,
 } from '@/lib/review/reviewSections';
 import { toggleSetValue, updateSet } from '@/utils/sets';
-import { useFocusedDecisions } from './focusedSelectors';
 
 export type ReviewSelection = ReturnType<typeof useReviewSelection>;
 

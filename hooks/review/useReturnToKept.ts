@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 import { useLocalization } from '@/contexts';
+import { useBulkDecision } from '@/hooks/useBulkDecision';
 import { getItemMonthCollection } from '@/lib/collections/collectionItems';
 import type { MediaItem } from '@/types/media.types';
-import { useBulkDecision } from './useBulkDecision';
 
 /** Returns a function that marks a non-empty list of set-aside items as kept, as one undo step. */
 export function useReturnToKept(): (items: MediaItem[]) => void {

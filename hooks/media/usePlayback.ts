@@ -4,10 +4,10 @@ import { useLongPressGesture } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { CLIP_LOAD_TIMEOUT_MS } from '@/constants/media';
 import { useServices } from '@/contexts';
+import { useDeviceStore, usePreferencesStore } from '@/hooks/storeSelectors';
 import { loadPlayer } from '@/stores/loadPlayer';
 import { createPlaybackStore } from '@/stores/playbackStore';
 import type { MediaItem } from '@/types/media.types';
-import { useDeviceStore, usePreferencesStore } from './storeSelectors';
 import { useMediaLoad } from './useMediaLoad';
 
 export type Playback = ReturnType<typeof usePlayback>;

@@ -2,13 +2,13 @@ import { useCallback, useEffect, useLayoutEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { motion } from '@/constants/theme';
 import { useLocalization, useStores } from '@/contexts';
+import { useFocusedDecisions } from '@/hooks/focusedSelectors';
+import { announceMessage } from '@/hooks/useAnnouncement';
+import { useCollectionItems } from '@/hooks/useCollectionItems';
 import { getTopCard } from '@/lib/decisions/deck';
 import { createDeckStore } from '@/stores/deckStore';
 import type { Choice, Collection } from '@/types/decision.types';
 import type { MediaItem } from '@/types/media.types';
-import { useFocusedDecisions } from './focusedSelectors';
-import { announceMessage } from './useAnnouncement';
-import { useCollectionItems } from './useCollectionItems';
 
 /** The state and actions of the Sorter. Mount it only after the library and the decisions have loaded. */
 export function useSorter(initialCollection: Collection) {

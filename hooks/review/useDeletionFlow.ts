@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useLocalization, useServices, useStores } from '@/contexts';
+import { useHaptics } from '@/hooks/useHaptics';
 import { getBatchCount, type DeletionResult } from '@/lib/deletion/deleteInBatches';
 import type { ToastContent } from '@/stores/toastStore';
 import type { MediaItem } from '@/types/media.types';
-import { useHaptics } from './useHaptics';
 
 /**
  * `batches` announces several system prompts. `failed` offers smaller batches, and `protected` reports the items that

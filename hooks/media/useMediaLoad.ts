@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
+import { useDeviceStore } from '@/hooks/storeSelectors';
 import { getLoadState, type LoadResult, type LoadState } from '@/lib/media/loadState';
-import { useDeviceStore } from './storeSelectors';
 
 export interface MediaLoad {
   state: LoadState;

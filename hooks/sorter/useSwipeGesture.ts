@@ -2,10 +2,10 @@ import { usePanGesture } from 'react-native-gesture-handler';
 import { withSpring, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { motion } from '@/constants/theme';
+import { useHaptics } from '@/hooks/useHaptics';
 import { getSwipeDirection, getSwipeProgress, resolveSwipe } from '@/lib/decisions/swipe';
 import type { Choice } from '@/types/decision.types';
 import { CARD_TIMING } from './useCardMotion';
-import { useHaptics } from './useHaptics';
 
 const ACTIVATION_DISTANCE = 8;
 

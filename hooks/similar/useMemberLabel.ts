@@ -1,7 +1,7 @@
 import { useLocalization } from '@/contexts';
+import { useItemLabel } from '@/hooks/useItemLabel';
 import type { MarkedMember } from '@/lib/scan/marks';
 import { joinLabels } from '@/utils/text';
-import { useItemLabel } from './useItemLabel';
 
 /** Describes `member` for screen readers. Its position tells apart retakes from the same minute. */
 export function useMemberLabel({ item, mark, position, bestShotReason }: MarkedMember, totalCount: number): string {

@@ -1,9 +1,9 @@
 import type { ImageSource } from 'expo-image';
 import { useCallback } from 'react';
 import { useServices } from '@/contexts';
+import { useLibraryStore } from '@/hooks/storeSelectors';
+import { useAsyncValue } from '@/hooks/useAsyncValue';
 import type { ThumbnailSource } from '@/types/services.types';
-import { useLibraryStore } from './storeSelectors';
-import { useAsyncValue } from './useAsyncValue';
 
 /** The source's `cacheKey` changes when the asset is edited. Android ignores it for a `content://` URI. */
 export function useImageSource(assetId: string): ImageSource {

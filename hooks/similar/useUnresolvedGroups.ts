@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useLocalization, useStores } from '@/contexts';
+import { useFocusedDecisions, useFocusedIndex, useFocusedSizes, useFocusedValue } from '@/hooks/focusedSelectors';
 import { getItemsMarkedAside } from '@/lib/scan/marks';
 import { getListedGroups, getUnresolvedGroups, type UnresolvedGroup } from '@/lib/scan/unresolvedGroups';
-import { useFocusedDecisions, useFocusedIndex, useFocusedSizes, useFocusedValue } from './focusedSelectors';
 
 /** Returns the similar groups that await a decision, newest first. */
 export function useUnresolvedGroups(): UnresolvedGroup[] {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useDeletionStore, useDeviceStore, useTrashStore } from '@/hooks/storeSelectors';
 import type { TrashedAsset } from '@/types/media.types';
-import { useDeletionStore, useDeviceStore, useTrashStore } from './storeSelectors';
 
 /** Returns the assets that this app trashed, or null until they load. They are read again whenever the user returns. */
 export function useTrashedAssets(): TrashedAsset[] | null {

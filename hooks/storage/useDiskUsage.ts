@@ -1,10 +1,10 @@
 import { palette } from '@/constants/theme';
 import { useServices } from '@/contexts';
+import { useFocusedIndex, useFocusedSizes } from '@/hooks/focusedSelectors';
+import { useDeviceStore, useIsAccessLimited } from '@/hooks/storeSelectors';
 import type { MessageKey } from '@/locales/messages.types';
 import type { SizeTotal } from '@/types/media.types';
 import type { DiskSpace } from '@/types/services.types';
-import { useFocusedIndex, useFocusedSizes } from './focusedSelectors';
-import { useDeviceStore, useIsAccessLimited } from './storeSelectors';
 
 interface DiskSegment {
   labelKey: MessageKey;

@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import { useLocalization } from '@/contexts';
+import { useFocusedDecisions } from '@/hooks/focusedSelectors';
+import { useBulkDecision } from '@/hooks/useBulkDecision';
 import { getItemIds } from '@/lib/library/mediaItems';
 import type { Choice, Collection } from '@/types/decision.types';
 import type { MediaItem } from '@/types/media.types';
-import { useFocusedDecisions } from './focusedSelectors';
-import { useBulkDecision } from './useBulkDecision';
 
 export type GridSelection = ReturnType<typeof useGridSelection>;
 
