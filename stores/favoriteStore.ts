@@ -9,6 +9,7 @@ export interface FavoriteStoreState {
   overrides: ReadonlyMap<string, boolean>;
   /** Changes the flag at once and then writes it. A refused prompt reverts it; a failure reverts it and rejects. */
   toggleFavorite(item: MediaItem): Promise<void>;
+  hasPendingWrite(): boolean;
 }
 
 export type FavoriteStore = StoreApi<FavoriteStoreState>;
@@ -64,6 +65,7 @@ export function createFavoriteStore(mediaLibrary: MediaLibraryService, librarySt
 
     return {
       overrides: new Map(),
+      hasPendingWrite: () => writingIds.size > 0,
 
       async toggleFavorite(item) {
         const wasFavorite = selectIsFavorite(get(), item);

@@ -46,6 +46,8 @@ async function retryWritesWithoutCaches(services: Services, stores: Stores): Pro
 /** Loads `stores` and keeps them in step with the device until the returned function is called. */
 export function startStores(services: Services, stores: Stores): Unsubscribe {
   const { storage, persistenceStore, deviceStore, accessStore, libraryStore, decisionStore } = stores;
+  /** Android pauses the app for a moment during each favorite write, which is no reason to list the library again. */
+  let isPausedByFavoriteWrite = false;
 
   function refreshDevice(): void {
     deviceStore.getState().refreshDeviceState();
@@ -55,9 +57,13 @@ export function startStores(services: Services, stores: Stores): Unsubscribe {
   function handleForegroundChange(isForeground: boolean): void {
     deviceStore.setState({ isForeground });
     void storage.flushWrites();
-    if (!isForeground) return;
-    refreshDevice();
-    void refreshLibrary(stores);
+    if (!isForeground) {
+      isPausedByFavoriteWrite =
+        stores.favoriteStore.getState().hasPendingWrite() && services.system.platform === 'android';
+    } else if (!isPausedByFavoriteWrite) {
+      refreshDevice();
+      void refreshLibrary(stores);
+    }
   }
 
   const subscriptions = [

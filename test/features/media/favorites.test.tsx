@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { changeDevice, pressButton, returnToForeground } from '@/test/support/appDriver';
+import { PLATFORM } from '@/test/support/device';
 import { launchInSorter, PHOTO, queryButton } from './mediaDriver';
 
 const FILLED_HEART = 'Remove from favorites';
@@ -86,4 +87,15 @@ test('a later change in another app replaces the written flag', async () => {
   await returnToForeground(device);
 
   expect(queryButton(EMPTY_HEART)).toBeOnTheScreen();
+});
+
+test('a pause of the app during the write lists the library again on iOS only', async () => {
+  const { device } = await launchInSorter(PHOTO);
+  device.mediaLibrary.calls.setFavorite.hold();
+  await pressButton(EMPTY_HEART);
+  device.mediaLibrary.calls.listAssets.history = [];
+
+  await returnToForeground(device);
+
+  expect(device.mediaLibrary.calls.listAssets.count).toBe(PLATFORM === 'ios' ? 1 : 0);
 });
