@@ -45,5 +45,6 @@ export default function ItemImage({ media: { item, isImageEnabled, imageLoad } }
 
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
-  tile: { width: 96, height: 96, borderRadius: radius.sheet, backgroundColor: palette.whiteOverlay },
+  // The margin lifts the tile clear of the load notice.
+  tile: { marginBottom: 96, width: 96, height: 96, borderRadius: radius.sheet, backgroundColor: palette.whiteOverlay },
 });
