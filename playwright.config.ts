@@ -10,7 +10,10 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   reporter: 'list',
-  projects: [{ name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' }, { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: 'capture.ts' }],
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', testMatch: 'capture.ts' },
+  ],
   use: {
     baseURL: DEV_SERVER_URL,
     viewport: { width: 390, height: 844 },

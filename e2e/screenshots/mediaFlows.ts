@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect } from '@/e2e/support/fixtures';
 import type { FakeAsset } from '@/test/fakes/createFakeAsset';
 import type { Flows, ScreenshotSession } from './ScreenshotSession';
 

@@ -3,11 +3,4 @@ export { IMAGE_FEATURES_BYTE_COUNT, IMAGE_FEATURES_VERSION, PIXEL_BUFFER_SIZES }
 export { extractImageFeatures } from './imageFeatures';
 export { PhotoGrouper } from './PhotoGrouper';
 export { getSharpness, isBlurry } from './sharpness';
-export type {
-  AnalyzedPhoto,
-  BestShotReason,
-  BestShotSuggestion,
-  ImageFeatures,
-  SimilarGroup,
-  SimilarityItem,
-} from './similarity.types';
+export type { AnalyzedPhoto, BestShotReason, ImageFeatures, SimilarGroup, SimilarityItem } from './similarity.types';

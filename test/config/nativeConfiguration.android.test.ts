@@ -13,11 +13,11 @@ function listPermissions(config: IntrospectedConfig, { isBlocked }: { isBlocked:
     .sort();
 }
 
-it('identifies the app', () => {
+test('identifies the app', () => {
   expect(releaseConfig.android?.package).toBe('app.rollsift');
 });
 
-it('requests photo and video permissions only', () => {
+test('requests photo and video permissions only', () => {
   expect(listPermissions(releaseConfig, { isBlocked: false })).toEqual([
     'READ_EXTERNAL_STORAGE',
     'READ_MEDIA_IMAGES',
@@ -26,30 +26,30 @@ it('requests photo and video permissions only', () => {
   ]);
 });
 
-it.each(['INTERNET', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'])('blocks %s by default', (permission) => {
+test.each(['INTERNET', 'SYSTEM_ALERT_WINDOW', 'WRITE_EXTERNAL_STORAGE'])('blocks %s by default', (permission) => {
   expect(listPermissions(releaseConfig, { isBlocked: true })).toContain(permission);
 });
 
-it('does not block ACCESS_NETWORK_STATE, which expo-network and expo-image use', () => {
+test('does not block ACCESS_NETWORK_STATE, which expo-network and expo-image use', () => {
   expect(listPermissions(releaseConfig, { isBlocked: true })).not.toContain('ACCESS_NETWORK_STATE');
 });
 
-it('does not block INTERNET in the development variant', () => {
+test('does not block INTERNET in the development variant', () => {
   expect(introspectConfig('development').android?.blockedPermissions).not.toContain('android.permission.INTERNET');
 });
 
-it('disables backup', () => {
+test('disables backup', () => {
   expect(applicationAttributes).toMatchObject({ 'android:allowBackup': 'false' });
 });
 
-it('declares its languages and right-to-left support', () => {
+test('declares its languages and right-to-left support', () => {
   expect(applicationAttributes).toMatchObject({
     'android:localeConfig': '@xml/locales_config',
     'android:supportsRtl': 'true',
   });
 });
 
-it.each([
+test.each([
   ['android.minSdkVersion', '30'],
   ['AsyncStorage_db_size_in_MB', '256'],
 ])('sets the Gradle property %s to %s', (key, value) => {

@@ -5,16 +5,16 @@ import { introspectConfig } from './introspectConfig';
 const config = introspectConfig();
 const { infoPlist, expoPlist } = config._internal.modResults.ios;
 
-it('identifies the app', () => {
+test('identifies the app', () => {
   expect(config.ios?.bundleIdentifier).toBe('app.rollsift');
   expect(infoPlist).toMatchObject({ CFBundleDisplayName: 'Rollsift', CFBundleShortVersionString: version });
 });
 
-it('follows the system appearance', () => {
+test('follows the system appearance', () => {
   expect(infoPlist.UIUserInterfaceStyle).toBe('Automatic');
 });
 
-it('declares usage only for reading the photo library and for saving from the share sheet', () => {
+test('declares usage only for reading the photo library and for saving from the share sheet', () => {
   const usageKeys = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
 
   // expo-dev-client adds the local network key, and an Xcode build phase that removes it from release builds.
@@ -25,33 +25,33 @@ it('declares usage only for reading the photo library and for saving from the sh
   ]);
 });
 
-it('suppresses the automatic limited-access alert', () => {
+test('suppresses the automatic limited-access alert', () => {
   expect(infoPlist.PHPhotoLibraryPreventAutomaticLimitedAccessAlert).toBe(true);
 });
 
-it('declares the 13 languages', () => {
+test('declares the 13 languages', () => {
   const expectedLocales = 'en ja ko zh-Hans zh-Hant es fr de it pt-BR ru ar hi'.split(' ');
 
   expect(infoPlist.CFBundleLocalizations).toEqual(expectedLocales);
 });
 
-it('has no over-the-air updates', () => {
+test('has no over-the-air updates', () => {
   expect(expoPlist.EXUpdatesEnabled).toBe(false);
   expect(expoPlist).not.toHaveProperty('EXUpdatesURL');
 });
 
-it('declares no tracking and no collected data', () => {
+test('declares no tracking and no collected data', () => {
   expect(config.ios?.privacyManifests).toMatchObject({ NSPrivacyTracking: false, NSPrivacyCollectedDataTypes: [] });
 });
 
-it('declares the reason for displaying disk space', () => {
+test('declares the reason for displaying disk space', () => {
   expect(config.ios?.privacyManifests?.NSPrivacyAccessedAPITypes).toContainEqual({
     NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
     NSPrivacyAccessedAPITypeReasons: ['85F4.1'],
   });
 });
 
-it.each(Object.entries(LANGUAGES))(
+test.each(Object.entries(LANGUAGES))(
   'declares %s with the permission texts of its catalogue',
   (languageTag, { catalogue }) => {
     expect(infoPlist.CFBundleLocalizations).toContain(languageTag);

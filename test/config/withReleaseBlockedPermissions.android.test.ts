@@ -17,7 +17,7 @@ beforeAll(async () => {
 
 afterAll(() => rmSync(projectRoot, { recursive: true }));
 
-it.each(['INTERNET', 'SYSTEM_ALERT_WINDOW'])(
+test.each(['INTERNET', 'SYSTEM_ALERT_WINDOW'])(
   'removes %s from the release build type of a project generated for development',
   (permission) => {
     const manifest = readFileSync(path.join(projectRoot, 'android/app/src/release/AndroidManifest.xml'), 'utf8');

@@ -4,19 +4,19 @@ import { accessService } from '@/services/accessService';
 import { fakeDevice } from './mocks/fakeDevice';
 
 describe('getAccess', () => {
-  it.each(['notDetermined', 'denied', 'limited', 'full'] as const)('reports %s access', async (state) => {
+  test.each(['notDetermined', 'denied', 'limited', 'full'] as const)('reports %s access', async (state) => {
     fakeDevice.accessState = state;
 
     expect(await accessService.getAccess()).toMatchObject({ state });
   });
 
-  it('reports a restriction as denied', async () => {
+  test('reports a restriction as denied', async () => {
     fakeDevice.accessState = 'restricted';
 
     expect(await accessService.getAccess()).toMatchObject({ state: 'denied' });
   });
 
-  it.each([true, false])('reports a denial with canAskAgain %s', async (canAskAgain) => {
+  test.each([true, false])('reports a denial with canAskAgain %s', async (canAskAgain) => {
     Object.assign(fakeDevice, { accessState: 'denied', canAskAgain });
 
     expect(await accessService.getAccess()).toEqual({ state: 'denied', canAskAgain });
@@ -24,7 +24,7 @@ describe('getAccess', () => {
 });
 
 describe('requestAccess', () => {
-  it.each(['denied', 'limited', 'full'] as const)('returns the answer "%s"', async (state) => {
+  test.each(['denied', 'limited', 'full'] as const)('returns the answer "%s"', async (state) => {
     Object.assign(fakeDevice, { accessState: 'notDetermined', accessPromptResult: state });
 
     expect(await accessService.requestAccess()).toMatchObject({ state });
@@ -32,7 +32,7 @@ describe('requestAccess', () => {
 });
 
 describe('presentSelectionPicker', () => {
-  it('opens the picker for photos and videos', async () => {
+  test('opens the picker for photos and videos', async () => {
     await accessService.presentSelectionPicker();
 
     expect(presentPermissionsPicker).toHaveBeenCalledWith(['photo', 'video']);

@@ -4,11 +4,11 @@ import { CACHE_PATH, fakeDevice, listAppFilePaths } from './mocks/fakeDevice';
 
 const BYTES = Uint8Array.of(1, 2, 3);
 
-it('lists no files in a cache that was never written', async () => {
+test('lists no files in a cache that was never written', async () => {
   expect(await cacheService.listFiles('sizes')).toEqual([]);
 });
 
-it('lists the files of the named cache only', async () => {
+test('lists the files of the named cache only', async () => {
   await cacheService.writeFile('sizes', 'a.bin', BYTES);
   await cacheService.writeFile('sizes', 'b.bin', BYTES);
   await cacheService.writeFile('image-features', 'c.bin', BYTES);
@@ -16,24 +16,24 @@ it('lists the files of the named cache only', async () => {
   expect(await cacheService.listFiles('sizes')).toEqual(['a.bin', 'b.bin']);
 });
 
-it('reads the bytes that were last written', async () => {
+test('reads the bytes that were last written', async () => {
   await cacheService.writeFile('sizes', 'a.bin', Uint8Array.of(9));
   await cacheService.writeFile('sizes', 'a.bin', BYTES);
 
   expect(await cacheService.readFile('sizes', 'a.bin')).toEqual(BYTES);
 });
 
-it('rejects a read of a missing file', async () => {
+test('rejects a read of a missing file', async () => {
   await expect(cacheService.readFile('sizes', 'a.bin')).rejects.toThrow('No such file');
 });
 
-it('rejects a write to a full disk', async () => {
+test('rejects a write to a full disk', async () => {
   fakeDevice.isDiskFull = true;
 
   await expect(cacheService.writeFile('sizes', 'a.bin', BYTES)).rejects.toThrow('No space left');
 });
 
-it('deletes one file', async () => {
+test('deletes one file', async () => {
   await cacheService.writeFile('sizes', 'a.bin', BYTES);
   await cacheService.writeFile('sizes', 'b.bin', BYTES);
 
@@ -42,12 +42,12 @@ it('deletes one file', async () => {
   expect(await cacheService.listFiles('sizes')).toEqual(['b.bin']);
 });
 
-it('resolves when there is nothing to delete', async () => {
+test('resolves when there is nothing to delete', async () => {
   await expect(cacheService.deleteFile('sizes', 'a.bin')).resolves.toBeUndefined();
   await expect(cacheService.deleteAllFiles()).resolves.toBeUndefined();
 });
 
-it('deletes every cache but no other file in the cache directory', async () => {
+test('deletes every cache but no other file in the cache directory', async () => {
   const otherFilePath = `${CACHE_PATH}/other.jpg`;
   fakeDevice.files.set(otherFilePath, BYTES);
   await cacheService.writeFile('sizes', 'a.bin', BYTES);

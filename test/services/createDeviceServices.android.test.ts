@@ -2,7 +2,7 @@ import './mocks/registerMocks';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { addPhoto } from './mocks/fakeDevice';
 
-it('has a trash service that lists what the media library service trashed', async () => {
+test('has a trash service that lists what the media library service trashed', async () => {
   const { mediaLibrary, trash } = createDeviceServices();
   const { id } = addPhoto();
 

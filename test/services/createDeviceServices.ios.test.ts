@@ -3,11 +3,11 @@ import { MediaSubtype } from 'expo-media-library';
 import { createDeviceServices } from '@/services/createDeviceServices';
 import { addPhoto, addVideo, fakeDevice, listAppFilePaths, TEMPORARY_PATH } from './mocks/fakeDevice';
 
-it('has no trash service', () => {
+test('has no trash service', () => {
   expect(createDeviceServices().trash).toBeNull();
 });
 
-it('removes the Live Photo clips and slow-motion exports that a killed process left', async () => {
+test('removes the Live Photo clips and slow-motion exports that a killed process left', async () => {
   const { mediaContent } = createDeviceServices();
   await mediaContent.loadLivePhotoClip(addPhoto({ mediaSubtypes: [MediaSubtype.LIVE_PHOTO] }).id);
   await mediaContent.loadVideoClip(addVideo({ isSlowMotion: true }).id, 'original');
@@ -18,7 +18,7 @@ it('removes the Live Photo clips and slow-motion exports that a killed process l
   expect(listAppFilePaths()).toEqual([]);
 });
 
-it('keeps the temporary files of other libraries', () => {
+test('keeps the temporary files of other libraries', () => {
   const otherFilePath = `${TEMPORARY_PATH}/download.tmp`;
   fakeDevice.files.set(otherFilePath, 'other');
 

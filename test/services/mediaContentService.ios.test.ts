@@ -11,17 +11,17 @@ function listAppFileUris(): string[] {
 }
 
 describe('loadLocalThumbnail', () => {
-  it('requests a whole number of pixels', async () => {
+  test('requests a whole number of pixels', async () => {
     expect(await mediaContentService.loadLocalThumbnail(addPhoto().id, 799.5)).toEqual({ width: 800 });
   });
 
-  it('falls back to the small thumbnail of a cloud-only asset', async () => {
+  test('falls back to the small thumbnail of a cloud-only asset', async () => {
     const { id } = addPhoto({ isInCloud: true, localPixelSize: 256 });
 
     expect(await mediaContentService.loadLocalThumbnail(id, 800)).toEqual({ width: 256 });
   });
 
-  it('returns null when no thumbnail is on the device', async () => {
+  test('returns null when no thumbnail is on the device', async () => {
     const { id } = addPhoto({ isInCloud: true, localPixelSize: 0 });
 
     expect(await mediaContentService.loadLocalThumbnail(id, 800)).toBeNull();
@@ -29,20 +29,20 @@ describe('loadLocalThumbnail', () => {
 });
 
 describe('isLocallyAvailable', () => {
-  it('is false for a cloud-only asset, without downloading it', async () => {
+  test('is false for a cloud-only asset, without downloading it', async () => {
     expect(await mediaContentService.isLocallyAvailable(addPhoto({ isInCloud: true }).id)).toBe(false);
     expect(fakeDevice.downloadCount).toBe(0);
   });
 });
 
 describe('loadVideoClip', () => {
-  it("returns a copy in the app's container for the original version", async () => {
+  test("returns a copy in the app's container for the original version", async () => {
     const clip = await mediaContentService.loadVideoClip(addVideo().id, 'original');
 
     expect(listAppFileUris()).toEqual([clip.uri]);
   });
 
-  it('deletes only its own copy on release', async () => {
+  test('deletes only its own copy on release', async () => {
     const { id } = addVideo();
     const releasedClip = await mediaContentService.loadVideoClip(id, 'original');
     const playingClip = await mediaContentService.loadVideoClip(id, 'original');
@@ -52,14 +52,14 @@ describe('loadVideoClip', () => {
     expect(listAppFileUris()).toEqual([playingClip.uri]);
   });
 
-  it('leaves no file when the copy fails', async () => {
+  test('leaves no file when the copy fails', async () => {
     fakeDevice.isDiskFull = true;
 
     await expect(mediaContentService.loadVideoClip(addVideo().id, 'original')).rejects.toThrow('No space left');
     expect(listAppFileUris()).toEqual([]);
   });
 
-  it('rejects when access is revoked', async () => {
+  test('rejects when access is revoked', async () => {
     fakeDevice.accessState = 'denied';
 
     await expect(mediaContentService.loadVideoClip(addVideo().id, 'original')).rejects.toThrow('access is required');
@@ -67,7 +67,7 @@ describe('loadVideoClip', () => {
 });
 
 describe('loadLivePhotoClip', () => {
-  it('deletes only its own temporary file on release', async () => {
+  test('deletes only its own temporary file on release', async () => {
     const { id } = addPhoto(LIVE_PHOTO);
     const releasedClip = await mediaContentService.loadLivePhotoClip(id);
     const playingClip = await mediaContentService.loadLivePhotoClip(id);
@@ -77,7 +77,7 @@ describe('loadLivePhotoClip', () => {
     expect(listAppFileUris()).toEqual([playingClip?.uri]);
   });
 
-  it('logs a failed deletion instead of throwing from release', async () => {
+  test('logs a failed deletion instead of throwing from release', async () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation();
     const clip = await mediaContentService.loadLivePhotoClip(addPhoto(LIVE_PHOTO).id);
     jest.spyOn(File.prototype, 'delete').mockImplementation(() => {
@@ -89,7 +89,7 @@ describe('loadLivePhotoClip', () => {
     expect(warn).toHaveBeenCalledTimes(1);
   });
 
-  it('rejects for a cloud-only asset while offline', async () => {
+  test('rejects for a cloud-only asset while offline', async () => {
     const { id } = addPhoto({ ...LIVE_PHOTO, isInCloud: true });
     fakeDevice.isOnline = false;
 

@@ -6,7 +6,7 @@ import { addPhoto, addVideo, fakeDevice } from './mocks/fakeDevice';
 const SIZES = { colorSize: 1, grayscaleSize: 2 };
 
 describe('getImageSource', () => {
-  it('uses the asset id as the URI', () => {
+  test('uses the asset id as the URI', () => {
     const { id } = addPhoto();
 
     expect(mediaContentService.getImageSource(id)).toEqual({ uri: id });
@@ -14,7 +14,7 @@ describe('getImageSource', () => {
 });
 
 describe('loadVideoClip', () => {
-  it('returns the asset id for the current version, with no native call', async () => {
+  test('returns the asset id for the current version, with no native call', async () => {
     const { id } = addVideo({ isSlowMotion: true });
 
     expect(await mediaContentService.loadVideoClip(id, 'current')).toMatchObject({ uri: id });
@@ -23,19 +23,19 @@ describe('loadVideoClip', () => {
 });
 
 describe('loadLivePhotoClip', () => {
-  it('returns null for a still photo', async () => {
+  test('returns null for a still photo', async () => {
     expect(await mediaContentService.loadLivePhotoClip(addPhoto().id)).toBeNull();
   });
 });
 
 describe('isLocallyAvailable', () => {
-  it('is true for an asset on the device', async () => {
+  test('is true for an asset on the device', async () => {
     expect(await mediaContentService.isLocallyAvailable(addPhoto().id)).toBe(true);
   });
 });
 
 describe('readPixelBuffers', () => {
-  it('returns buffers in the order given, with null for an undecodable asset', async () => {
+  test('returns buffers in the order given, with null for an undecodable asset', async () => {
     const pixelBuffers = { color: Uint8Array.of(1, 2, 3, 0), grayscale: Uint8Array.of(4, 5, 6, 7) };
     const [decodable, undecodable] = [addPhoto({ pixelBuffers }), addPhoto()];
 
@@ -44,7 +44,7 @@ describe('readPixelBuffers', () => {
     expect(results).toEqual([null, pixelBuffers]);
   });
 
-  it('reads a batch with one native call', async () => {
+  test('reads a batch with one native call', async () => {
     const readPixelBuffers = jest.spyOn(MediaLibraryExtensions, 'readPixelBuffers');
     const assetIds = [addPhoto().id, addPhoto().id];
 

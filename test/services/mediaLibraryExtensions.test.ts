@@ -9,7 +9,7 @@ const KOTLIN_DEFINITION_PATH =
   'android/src/main/java/app/rollsift/medialibraryextensions/MediaLibraryExtensionsModule.kt';
 
 // The mock implements the TypeScript declarations, so its keys are the declared function names.
-it('defines in native code exactly the functions that TypeScript declares for the platform', () => {
+test('defines in native code exactly the functions that TypeScript declares for the platform', () => {
   const definitionPath = Platform.OS === 'ios' ? SWIFT_DEFINITION_PATH : KOTLIN_DEFINITION_PATH;
   const source = readFileSync(path.join(MODULE_DIRECTORY, definitionPath), 'utf8');
 

@@ -10,19 +10,19 @@ async function listFirstAsset(): Promise<AssetMetadata> {
 }
 
 describe('listAssets', () => {
-  it.each([null, -1])('uses the modification time when the capture date is %s', async (creationTime) => {
+  test.each([null, -1])('uses the modification time when the capture date is %s', async (creationTime) => {
     addPhoto({ creationTime, modificationTime: 5000 });
 
     expect(await listFirstAsset()).toMatchObject({ creationTime: 5000 });
   });
 
-  it('reports no creation time when both dates are missing', async () => {
+  test('reports no creation time when both dates are missing', async () => {
     addPhoto({ creationTime: null, modificationTime: null });
 
     expect(await listFirstAsset()).toMatchObject({ creationTime: null });
   });
 
-  it('reports negative dimensions as 0', async () => {
+  test('reports negative dimensions as 0', async () => {
     addPhoto({ width: -1, height: -1 });
 
     expect(await listFirstAsset()).toMatchObject({ width: 0, height: 0 });
@@ -30,13 +30,13 @@ describe('listAssets', () => {
 });
 
 describe('fingerprint', () => {
-  it('consists of the raw capture date and the file name', async () => {
+  test('consists of the raw capture date and the file name', async () => {
     addPhoto({ filename: 'IMG_7.jpg', creationTime: 1000 });
 
     expect(await listFirstAsset()).toMatchObject({ fingerprint: '1000:IMG_7.jpg' });
   });
 
-  it('does not change when a file without a capture date is modified', async () => {
+  test('does not change when a file without a capture date is modified', async () => {
     const photo = addPhoto({ creationTime: null, modificationTime: 1000 });
     const { fingerprint } = await listFirstAsset();
 
@@ -47,7 +47,7 @@ describe('fingerprint', () => {
 });
 
 describe('isScreenCapture', () => {
-  it.each([
+  test.each([
     ['Pictures/Screenshots/', '20240131.png'],
     ['DCIM/Screen recordings/', '20240131.mp4'],
     ['DCIM/ScreenRecorder/', '20240131.mp4'],
@@ -60,7 +60,7 @@ describe('isScreenCapture', () => {
     expect(await listFirstAsset()).toMatchObject({ isScreenCapture: true });
   });
 
-  it.each([
+  test.each([
     ['DCIM/Camera/', 'PXL_20240131.jpg'],
     ['Pictures/Sunscreen/', 'screen door.jpg'],
     ['DCIM/Camera/', null],
@@ -72,13 +72,13 @@ describe('isScreenCapture', () => {
 });
 
 describe('setFavorite', () => {
-  it('returns "cancelled" when the user refuses', async () => {
+  test('returns "cancelled" when the user refuses', async () => {
     fakeDevice.promptResult = 'cancelled';
 
     expect(await mediaLibraryService.setFavorite(addPhoto().id, true)).toBe('cancelled');
   });
 
-  it('rejects when the system confirms without writing the flag', async () => {
+  test('rejects when the system confirms without writing the flag', async () => {
     jest.spyOn(MediaLibraryExtensions, 'setAssetsFavorite').mockResolvedValue('confirmed');
 
     await expect(mediaLibraryService.setFavorite(addPhoto().id, true)).rejects.toThrow('did not set isFavorite');

@@ -5,20 +5,20 @@ import type { LibraryChange } from '@/types/media.types';
 import { addPhoto, addVideo, emitLibraryChange, fakeDevice } from './mocks/fakeDevice';
 
 describe('metadata', () => {
-  it('has no fingerprint', async () => {
+  test('has no fingerprint', async () => {
     addPhoto();
 
     expect(await mediaLibraryService.listAssets()).toMatchObject([{ fingerprint: null }]);
   });
 
-  it('marks a Live Photo in the listing and in getAssets', async () => {
+  test('marks a Live Photo in the listing and in getAssets', async () => {
     const { id } = addPhoto({ mediaSubtypes: [MediaSubtype.LIVE_PHOTO] });
 
     expect(await mediaLibraryService.listAssets()).toMatchObject([{ isLivePhoto: true }]);
     expect(await mediaLibraryService.getAssets([id])).toMatchObject([{ isLivePhoto: true }]);
   });
 
-  it('marks screenshots and screen recordings', async () => {
+  test('marks screenshots and screen recordings', async () => {
     addPhoto({ mediaSubtypes: [MediaSubtype.SCREENSHOT] });
     addVideo({ mediaSubtypes: [MediaSubtype.SCREEN_RECORDING] });
 
@@ -28,7 +28,7 @@ describe('metadata', () => {
     ]);
   });
 
-  it('is read without downloading a cloud-only asset', async () => {
+  test('is read without downloading a cloud-only asset', async () => {
     const { id } = addVideo({ isInCloud: true });
 
     await mediaLibraryService.listAssets();
@@ -53,15 +53,15 @@ describe('subscribeToChanges', () => {
     return changes;
   }
 
-  it('reports an update-only event with its ids', () => {
+  test('reports an update-only event with its ids', () => {
     expect(collectChanges({ updatedAssets: ['ph://A'] })).toEqual([{ kind: 'update', assetIds: ['ph://A'] }]);
   });
 
-  it.each(['insertedAssets', 'deletedAssets'])('reports an event with %s as structural', (field) => {
+  test.each(['insertedAssets', 'deletedAssets'])('reports an event with %s as structural', (field) => {
     expect(collectChanges({ [field]: ['ph://A'], updatedAssets: ['ph://B'] })).toEqual([{ kind: 'structural' }]);
   });
 
-  it('ignores an event that names no asset', () => {
+  test('ignores an event that names no asset', () => {
     expect(collectChanges({})).toEqual([]);
   });
 });

@@ -10,7 +10,7 @@ async function listAssetIds(limit?: number): Promise<string[]> {
 }
 
 describe('listAssets', () => {
-  it('converts a photo row', async () => {
+  test('converts a photo row', async () => {
     const { id } = addPhoto({ width: 30, height: 40, creationTime: 1000, modificationTime: 2000, isFavorite: true });
 
     expect(await mediaLibraryService.listAssets()).toMatchObject([
@@ -29,38 +29,38 @@ describe('listAssets', () => {
     ]);
   });
 
-  it('converts a video duration to seconds', async () => {
+  test('converts a video duration to seconds', async () => {
     addVideo({ duration: 12_500 });
 
     expect(await mediaLibraryService.listAssets()).toMatchObject([{ mediaType: 'video', durationSec: 12.5 }]);
   });
 
-  it('reports unknown dimensions as 0', async () => {
+  test('reports unknown dimensions as 0', async () => {
     addVideo({ width: null, height: null });
 
     expect(await mediaLibraryService.listAssets()).toMatchObject([{ width: 0, height: 0 }]);
   });
 
-  it('keeps a creation time before 1970', async () => {
+  test('keeps a creation time before 1970', async () => {
     const { creationTime } = addPhoto({ creationTime: Date.UTC(1965, 6, 1) });
 
     expect(await mediaLibraryService.listAssets()).toMatchObject([{ creationTime }]);
   });
 
-  it('omits audio and other files', async () => {
+  test('omits audio and other files', async () => {
     addPhoto({ mediaType: MediaType.AUDIO });
     addPhoto({ mediaType: MediaType.UNKNOWN });
 
     expect(await listAssetIds()).toEqual([]);
   });
 
-  it('returns the newest assets when given a limit', async () => {
+  test('returns the newest assets when given a limit', async () => {
     const [, newest, second] = [1000, 3000, 2000].map((creationTime) => addPhoto({ creationTime }));
 
     expect(await listAssetIds(2)).toEqual([newest.id, second.id]);
   });
 
-  it('lists the first page and then 100,000 assets in 500 albums with at most 12 native calls', async () => {
+  test('lists the first page and then 100,000 assets in 500 albums with at most 12 native calls', async () => {
     for (let index = 0; index < 100_000; index++) addPhoto({ relativePath: `Pictures/Screenshots ${index % 500}/` });
 
     expect(await listAssetIds(FIRST_PAGE_SIZE)).toHaveLength(FIRST_PAGE_SIZE);
@@ -68,7 +68,7 @@ describe('listAssets', () => {
     expect(fakeDevice.nativeCallCount).toBeLessThanOrEqual(12);
   });
 
-  it('rejects when the query fails', async () => {
+  test('rejects when the query fails', async () => {
     fakeDevice.queryError = new Error('Cursor is null');
 
     await expect(mediaLibraryService.listAssets()).rejects.toThrow('Cursor is null');
@@ -76,7 +76,7 @@ describe('listAssets', () => {
 });
 
 describe('getAssets', () => {
-  it('returns the same metadata as the listing', async () => {
+  test('returns the same metadata as the listing', async () => {
     const assets = [
       addPhoto({ isFavorite: true, relativePath: 'Pictures/Screenshots/' }),
       addVideo({ width: null, height: null, creationTime: null }),
@@ -86,7 +86,7 @@ describe('getAssets', () => {
     expect(await mediaLibraryService.getAssets(assets.map(({ id }) => id))).toEqual(expectedAssets);
   });
 
-  it('omits a missing asset', async () => {
+  test('omits a missing asset', async () => {
     const trashed = addPhoto({ isTrashed: true });
     const existing = addPhoto();
 
@@ -95,20 +95,20 @@ describe('getAssets', () => {
 });
 
 describe('getExistingAssetIds', () => {
-  it('returns the ids that are not trashed, in the order given', async () => {
+  test('returns the ids that are not trashed, in the order given', async () => {
     const [first, trashed, last] = [addPhoto(), addPhoto({ isTrashed: true }), addVideo()];
 
     expect(await mediaLibraryService.getExistingAssetIds([last.id, trashed.id, first.id])).toEqual([last.id, first.id]);
   });
 
-  it('rejects when the query fails', async () => {
+  test('rejects when the query fails', async () => {
     const { id } = addPhoto();
     fakeDevice.queryError = new Error('Cursor is null');
 
     await expect(mediaLibraryService.getExistingAssetIds([id])).rejects.toThrow('Cursor is null');
   });
 
-  it('rejects when access is revoked', async () => {
+  test('rejects when access is revoked', async () => {
     const { id } = addPhoto();
     fakeDevice.accessState = 'denied';
 
@@ -117,7 +117,7 @@ describe('getExistingAssetIds', () => {
 });
 
 describe('getAssetSizes', () => {
-  it('returns sizes in the order given, with null for an unknown size', async () => {
+  test('returns sizes in the order given, with null for an unknown size', async () => {
     const [small, unknown, large] = [100, null, 5_000_000_000].map((byteCount) => addVideo({ byteCount }));
 
     const byteCounts = await mediaLibraryService.getAssetSizes([large.id, unknown.id, small.id]);
@@ -127,20 +127,20 @@ describe('getAssetSizes', () => {
 });
 
 describe('trashAssets', () => {
-  it('moves the assets to the system trash behind one prompt', async () => {
+  test('moves the assets to the system trash behind one prompt', async () => {
     const assetIds = [addPhoto().id, addVideo().id];
 
     expect(await mediaLibraryService.trashAssets(assetIds)).toBe('confirmed');
     expect(fakeDevice.prompts).toEqual([{ action: 'trash', assetIds }]);
   });
 
-  it('returns "cancelled" when the user refuses', async () => {
+  test('returns "cancelled" when the user refuses', async () => {
     fakeDevice.promptResult = 'cancelled';
 
     expect(await mediaLibraryService.trashAssets([addPhoto().id])).toBe('cancelled');
   });
 
-  it('rejects on a failure, without attempting a permanent deletion', async () => {
+  test('rejects on a failure, without attempting a permanent deletion', async () => {
     const assetIds = [addPhoto().id];
     fakeDevice.promptResult = new Error('PHPhotosErrorDomain error 3300');
 
@@ -148,7 +148,7 @@ describe('trashAssets', () => {
     expect(fakeDevice.prompts).toEqual([{ action: 'trash', assetIds }]);
   });
 
-  it('leaves stale ids out of the prompt', async () => {
+  test('leaves stale ids out of the prompt', async () => {
     const [stale, existing] = [addPhoto({ isTrashed: true }), addPhoto()];
 
     await mediaLibraryService.trashAssets([stale.id, existing.id]);
@@ -156,21 +156,21 @@ describe('trashAssets', () => {
     expect(fakeDevice.prompts).toEqual([{ action: 'trash', assetIds: [existing.id] }]);
   });
 
-  it('shows no prompt when every id is stale', async () => {
+  test('shows no prompt when every id is stale', async () => {
     expect(await mediaLibraryService.trashAssets([addPhoto({ isTrashed: true }).id])).toBe('confirmed');
     expect(fakeDevice.prompts).toEqual([]);
   });
 });
 
 describe('setFavorite', () => {
-  it.each([true, false])('writes isFavorite %s', async (isFavorite) => {
+  test.each([true, false])('writes isFavorite %s', async (isFavorite) => {
     const photo = addPhoto({ isFavorite: !isFavorite });
 
     expect(await mediaLibraryService.setFavorite(photo.id, isFavorite)).toBe('confirmed');
     expect(photo.isFavorite).toBe(isFavorite);
   });
 
-  it('rejects for a missing asset', async () => {
+  test('rejects for a missing asset', async () => {
     const { id } = addPhoto();
     fakeDevice.assets.clear();
 
@@ -179,7 +179,7 @@ describe('setFavorite', () => {
 });
 
 describe('subscribeToChanges', () => {
-  it('reports an event without details as structural', () => {
+  test('reports an event without details as structural', () => {
     const listener = jest.fn();
     mediaLibraryService.subscribeToChanges(listener);
 
@@ -188,7 +188,7 @@ describe('subscribeToChanges', () => {
     expect(listener.mock.calls).toEqual([[{ kind: 'structural' }]]);
   });
 
-  it('removes the native listener on unsubscribe', () => {
+  test('removes the native listener on unsubscribe', () => {
     const unsubscribe = mediaLibraryService.subscribeToChanges(jest.fn());
 
     unsubscribe();

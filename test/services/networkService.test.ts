@@ -6,7 +6,7 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(), getNetwor
 afterEach(() => jest.resetAllMocks());
 
 describe('isOnline', () => {
-  it.each([
+  test.each([
     [true, true],
     [false, false],
     [undefined, true],
@@ -18,7 +18,7 @@ describe('isOnline', () => {
 });
 
 describe('subscribeToChanges', () => {
-  it('reports each connection state', () => {
+  test('reports each connection state', () => {
     const listener = jest.fn();
     networkService.subscribeToChanges(listener);
     const [emitState] = jest.mocked(addNetworkStateListener).mock.calls[0];
@@ -29,7 +29,7 @@ describe('subscribeToChanges', () => {
     expect(listener.mock.calls).toEqual([[false], [true]]);
   });
 
-  it('removes the native listener on unsubscribe', () => {
+  test('removes the native listener on unsubscribe', () => {
     const subscription = { remove: jest.fn() };
     jest.mocked(addNetworkStateListener).mockReturnValue(subscription);
     const unsubscribe = networkService.subscribeToChanges(jest.fn());

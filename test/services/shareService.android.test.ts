@@ -14,14 +14,14 @@ async function shareAsset(id: string, mediaType: MediaType): Promise<void> {
   await shareFile.presentShareSheet();
 }
 
-it('declares the MIME type from the media type', async () => {
+test('declares the MIME type from the media type', async () => {
   await shareAsset(addPhoto().id, 'photo');
   await shareAsset(addVideo().id, 'video');
 
   expect(fakeDevice.sharedFiles.map(({ options }) => options.mimeType)).toEqual(['image/*', 'video/*']);
 });
 
-it('copies with File.copy, which does not block other native calls', async () => {
+test('copies with File.copy, which does not block other native calls', async () => {
   const copy = jest.spyOn(File.prototype, 'copy');
 
   await shareAsset(addVideo().id, 'video');
@@ -29,7 +29,7 @@ it('copies with File.copy, which does not block other native calls', async () =>
   expect(copy).toHaveBeenCalledTimes(1);
 });
 
-it('keeps the copy for the receiving app until it expires', async () => {
+test('keeps the copy for the receiving app until it expires', async () => {
   await shareAsset(addPhoto().id, 'photo');
   jest.advanceTimersByTime(SHARE_FILE_MAX_AGE_MS);
 
@@ -38,7 +38,7 @@ it('keeps the copy for the receiving app until it expires', async () => {
   expect(listAppFilePaths()).toEqual([fakeDevice.sharedFiles[0].path]);
 });
 
-it('removes the copy once it has expired', async () => {
+test('removes the copy once it has expired', async () => {
   await shareAsset(addPhoto().id, 'photo');
   jest.advanceTimersByTime(SHARE_FILE_MAX_AGE_MS + 1);
 
@@ -47,7 +47,7 @@ it('removes the copy once it has expired', async () => {
   expect(listAppFilePaths()).toEqual([]);
 });
 
-it('removes an expired copy before the next share', async () => {
+test('removes an expired copy before the next share', async () => {
   await shareAsset(addPhoto().id, 'photo');
   jest.advanceTimersByTime(SHARE_FILE_MAX_AGE_MS + 1);
 

@@ -10,56 +10,56 @@ async function shareAsset(asset: FakeAsset): Promise<void> {
   await shareFile.presentShareSheet();
 }
 
-it('shares an edited photo with the extension of the edit', async () => {
+test('shares an edited photo with the extension of the edit', async () => {
   await shareAsset(addPhoto({ filename: 'IMG_1.HEIC', editedExtension: '.jpg' }));
 
   expect(fakeDevice.sharedFiles).toMatchObject([{ name: 'IMG_1.jpg', content: 'edited' }]);
 });
 
-it('shares an edited video with the extension of the edit', async () => {
+test('shares an edited video with the extension of the edit', async () => {
   await shareAsset(addVideo({ filename: 'IMG_1.MP4', editedExtension: '.mov' }));
 
   expect(fakeDevice.sharedFiles).toMatchObject([{ name: 'IMG_1.mov', content: 'edited' }]);
 });
 
-it('shares a Live Photo as its still image', async () => {
+test('shares a Live Photo as its still image', async () => {
   await shareAsset(addPhoto({ filename: 'IMG_1.HEIC', mediaSubtypes: [MediaSubtype.LIVE_PHOTO] }));
 
   expect(fakeDevice.sharedFiles).toMatchObject([{ name: 'IMG_1.HEIC', content: 'original' }]);
 });
 
-it('shares a slow-motion video with its effect', async () => {
+test('shares a slow-motion video with its effect', async () => {
   await shareAsset(addVideo({ filename: 'Jump #1 50%.MOV', isSlowMotion: true }));
 
   expect(fakeDevice.sharedFiles).toMatchObject([{ name: 'Jump #1 50%.mov', content: 'slow motion' }]);
 });
 
-it('declares no content type', async () => {
+test('declares no content type', async () => {
   await shareAsset(addPhoto());
 
   expect(fakeDevice.sharedFiles[0].options).toEqual({});
 });
 
-it('removes the copy when the share sheet closes', async () => {
+test('removes the copy when the share sheet closes', async () => {
   await shareAsset(addPhoto());
 
   expect(listAppFilePaths()).toEqual([]);
 });
 
-it('removes a slow-motion export when the share sheet closes', async () => {
+test('removes a slow-motion export when the share sheet closes', async () => {
   await shareAsset(addVideo({ isSlowMotion: true }));
 
   expect(listAppFilePaths()).toEqual([]);
 });
 
-it('removes a slow-motion export that cannot be moved', async () => {
+test('removes a slow-motion export that cannot be moved', async () => {
   jest.spyOn(File.prototype, 'move').mockRejectedValue(new Error('Input/output error'));
 
   await expect(shareAsset(addVideo({ isSlowMotion: true }))).rejects.toThrow('Input/output error');
   expect(listAppFilePaths()).toEqual([]);
 });
 
-it('leaves no file when the download fails', async () => {
+test('leaves no file when the download fails', async () => {
   fakeDevice.isOnline = false;
 
   await expect(shareAsset(addPhoto({ isInCloud: true }))).rejects.toThrow('Failed to download');

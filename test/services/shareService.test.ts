@@ -18,7 +18,7 @@ function createPhotoShareFile(overrides?: Partial<FakeAsset>): Promise<ShareFile
 }
 
 describe('createShareFile', () => {
-  it.each([
+  test.each([
     'IMG_1.jpg',
     'Trip #2.jpg',
     '100% done.jpg',
@@ -36,7 +36,7 @@ describe('createShareFile', () => {
     expect(fakeDevice.sharedFiles).toMatchObject([{ name: filename, content: 'original' }]);
   });
 
-  it.each(['../../escape.jpg', '..', '.', ''])(
+  test.each(['../../escape.jpg', '..', '.', ''])(
     'writes a file named "%s" inside its share directory',
     async (filename) => {
       await createPhotoShareFile({ filename });
@@ -45,21 +45,21 @@ describe('createShareFile', () => {
     },
   );
 
-  it('makes separate copies of two assets with the same file name', async () => {
+  test('makes separate copies of two assets with the same file name', async () => {
     await createPhotoShareFile({ filename: 'IMG_1.jpg' });
     await createPhotoShareFile({ filename: 'IMG_1.jpg' });
 
     expect(listAppFilePaths()).toHaveLength(2);
   });
 
-  it('leaves no file when the copy fails', async () => {
+  test('leaves no file when the copy fails', async () => {
     fakeDevice.isDiskFull = true;
 
     await expect(createPhotoShareFile()).rejects.toThrow('No space left');
     expect(listAppFilePaths()).toEqual([]);
   });
 
-  it('rejects when access is revoked', async () => {
+  test('rejects when access is revoked', async () => {
     fakeDevice.accessState = 'denied';
 
     await expect(createPhotoShareFile()).rejects.toThrow('Library access is required');
@@ -67,7 +67,7 @@ describe('createShareFile', () => {
 });
 
 describe('ShareFile', () => {
-  it('removes the copy on discard', async () => {
+  test('removes the copy on discard', async () => {
     const shareFile = await createPhotoShareFile();
 
     shareFile.discard();
@@ -75,7 +75,7 @@ describe('ShareFile', () => {
     expect(listAppFilePaths()).toEqual([]);
   });
 
-  it('removes the copy when the share sheet fails to open', async () => {
+  test('removes the copy when the share sheet fails to open', async () => {
     const shareFile = await createPhotoShareFile();
     jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Another share is in progress'));
 
@@ -85,11 +85,11 @@ describe('ShareFile', () => {
 });
 
 describe('removeExpiredFiles', () => {
-  it('resolves when nothing was ever shared', async () => {
+  test('resolves when nothing was ever shared', async () => {
     await expect(shareService.removeExpiredFiles()).resolves.toBeUndefined();
   });
 
-  it('removes, after a later launch, the file of a share during which the app was killed', async () => {
+  test('removes, after a later launch, the file of a share during which the app was killed', async () => {
     const shareFile = await createPhotoShareFile();
     jest.mocked(shareAsync).mockReturnValueOnce(new Promise(() => {}));
     void shareFile.presentShareSheet();
@@ -100,7 +100,7 @@ describe('removeExpiredFiles', () => {
     expect(listAppFilePaths()).toEqual([]);
   });
 
-  it('removes a file that was created before the clock was set back', async () => {
+  test('removes a file that was created before the clock was set back', async () => {
     await createPhotoShareFile();
     jest.setSystemTime(Date.now() - 2 * SHARE_FILE_MAX_AGE_MS);
 
@@ -109,7 +109,7 @@ describe('removeExpiredFiles', () => {
     expect(listAppFilePaths()).toEqual([]);
   });
 
-  it('keeps the file of a share that is still in progress', async () => {
+  test('keeps the file of a share that is still in progress', async () => {
     await createPhotoShareFile();
     jest.advanceTimersByTime(SHARE_FILE_MAX_AGE_MS + 1);
 

@@ -20,22 +20,22 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'zh-Hant-TW' }, { languageTag: 'en-GB' }],
 }));
 
-it('reports the platform and the app version', () => {
+test('reports the platform and the app version', () => {
   expect(systemService).toMatchObject({ platform: Platform.OS, appVersion: '1.2.3' });
 });
 
-it('reads the locale settings', () => {
+test('reads the locale settings', () => {
   expect(systemService.getLocaleSettings()).toEqual({ languageTags: ['zh-Hant-TW', 'en-GB'], uses24HourClock: true });
 });
 
-it('reads the disk space', async () => {
+test('reads the disk space', async () => {
   jest.mocked(getTotalDiskCapacityAsync).mockResolvedValue(128e9);
   jest.mocked(getFreeDiskStorageAsync).mockResolvedValue(4e9);
 
   expect(await systemService.getDiskSpace()).toEqual({ totalByteCount: 128e9, freeByteCount: 4e9 });
 });
 
-it('opens the system settings', async () => {
+test('opens the system settings', async () => {
   await systemService.openSettings();
 
   expect(openSettings).toHaveBeenCalledTimes(1);
@@ -55,7 +55,7 @@ describe('playHaptic', () => {
   ];
   const cases = Platform.OS === 'ios' ? iosCases : androidCases;
 
-  it.each(cases)('plays the %s effect', async (effect, expectedFunction, expectedArguments) => {
+  test.each(cases)('plays the %s effect', async (effect, expectedFunction, expectedArguments) => {
     await systemService.playHaptic(effect);
 
     expect(expectedFunction).toHaveBeenCalledWith(...expectedArguments);
@@ -71,15 +71,15 @@ describe('subscribeToForeground', () => {
     return changes;
   }
 
-  it('reports a move to the background and back', () => {
+  test('reports a move to the background and back', () => {
     expect(collectForegroundChanges(['inactive', 'background', 'inactive', 'active'])).toEqual([false, true]);
   });
 
-  it('ignores the inactive state of a system prompt', () => {
+  test('ignores the inactive state of a system prompt', () => {
     expect(collectForegroundChanges(['inactive', 'active'])).toEqual([]);
   });
 
-  it('removes the native listener on unsubscribe', () => {
+  test('removes the native listener on unsubscribe', () => {
     const subscription = { remove: jest.fn() };
     jest.mocked(AppState.addEventListener).mockReturnValueOnce(subscription);
     const unsubscribe = systemService.subscribeToForeground(jest.fn());

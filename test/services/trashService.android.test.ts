@@ -4,7 +4,7 @@ import { trashService } from '@/services/trashService';
 import { addPhoto, addVideo, fakeDevice } from './mocks/fakeDevice';
 
 describe('listTrashedAssets', () => {
-  it('converts the duration to seconds and the expiry time to milliseconds', async () => {
+  test('converts the duration to seconds and the expiry time to milliseconds', async () => {
     const { id } = addVideo({ isTrashed: true, duration: 12_500, byteCount: 900, trashExpirySec: 1_700_000_000 });
 
     expect(await trashService.listTrashedAssets()).toMatchObject([
@@ -12,7 +12,7 @@ describe('listTrashedAssets', () => {
     ]);
   });
 
-  it.each([null, 0])('reports a column value of %s as unknown', async (value) => {
+  test.each([null, 0])('reports a column value of %s as unknown', async (value) => {
     addPhoto({ isTrashed: true, duration: value, byteCount: value, trashExpirySec: value });
 
     expect(await trashService.listTrashedAssets()).toMatchObject([
@@ -20,7 +20,7 @@ describe('listTrashedAssets', () => {
     ]);
   });
 
-  it.each([1000, -1, null])('keeps the fingerprint of an asset whose capture date is %s', async (creationTime) => {
+  test.each([1000, -1, null])('keeps the fingerprint of an asset whose capture date is %s', async (creationTime) => {
     addPhoto({ creationTime });
     const [{ id, fingerprint }] = await mediaLibraryService.listAssets();
 
@@ -29,7 +29,7 @@ describe('listTrashedAssets', () => {
     expect(await trashService.listTrashedAssets()).toMatchObject([{ id, fingerprint }]);
   });
 
-  it('keeps the fingerprint when the system reports the renamed file', async () => {
+  test('keeps the fingerprint when the system reports the renamed file', async () => {
     const photo = addPhoto({ filename: 'IMG_7.jpg' });
     const [{ fingerprint }] = await mediaLibraryService.listAssets();
 
@@ -38,7 +38,7 @@ describe('listTrashedAssets', () => {
     expect(await trashService.listTrashedAssets()).toMatchObject([{ fingerprint }]);
   });
 
-  it('rejects when access is revoked', async () => {
+  test('rejects when access is revoked', async () => {
     fakeDevice.accessState = 'denied';
 
     await expect(trashService.listTrashedAssets()).rejects.toThrow('Library access is required');
@@ -49,20 +49,20 @@ describe.each([
   ['restoreAssets', 'restore'],
   ['deleteTrashedAssets', 'deletePermanently'],
 ] as const)('%s', (methodName, action) => {
-  it(`shows one ${action} prompt, without an asset that was restored elsewhere`, async () => {
+  test(`shows one ${action} prompt, without an asset that was restored elsewhere`, async () => {
     const [trashed, restored] = [addPhoto({ isTrashed: true }), addPhoto()];
 
     expect(await trashService[methodName]([trashed.id, restored.id])).toBe('confirmed');
     expect(fakeDevice.prompts).toEqual([{ action, assetIds: [trashed.id] }]);
   });
 
-  it('returns "cancelled" when the user refuses', async () => {
+  test('returns "cancelled" when the user refuses', async () => {
     fakeDevice.promptResult = 'cancelled';
 
     expect(await trashService[methodName]([addPhoto({ isTrashed: true }).id])).toBe('cancelled');
   });
 
-  it('rejects when access is revoked', async () => {
+  test('rejects when access is revoked', async () => {
     const { id } = addPhoto({ isTrashed: true });
     fakeDevice.accessState = 'denied';
 

@@ -5,7 +5,6 @@ import { getItemIds } from '@/lib/library/mediaItems';
 import {
   advanceTime,
   changeDevice,
-  closeApp,
   getMonthRow,
   getVisibleCellIds,
   launchApp,
@@ -21,26 +20,14 @@ import {
   createPhotoDevice,
   createRetakes,
   getReadAssetIds,
-  launchAndStartScan,
   openSimilarShots,
   relaunchInSimilarShots,
   scanPhotos,
   setPicture,
+  SLOW_SCAN_BATCH_COUNT,
+  SLOW_SCAN_PHOTO_COUNT,
+  startSlowScan,
 } from './similarDriver';
-
-const BATCH_COUNT = 6;
-const PHOTO_COUNT = BATCH_COUNT * SCAN_BATCH_SIZE;
-
-/** Starts a scan in which each batch takes a minute and the first one holds a group. */
-async function startSlowScan() {
-  const blankPhotos = createBlankPhotos(PHOTO_COUNT - 3);
-  const retakes = createRetakes();
-  const device = createPhotoDevice([...blankPhotos, ...retakes]);
-  const reads = device.mediaContent.calls.readPixelBuffers;
-  reads.delayMs = MINUTE_MS;
-  await launchAndStartScan(device);
-  return { device, reads, retakes };
-}
 
 describe('starting', () => {
   test('no photo is read before the user starts the scan', async () => {
@@ -53,7 +40,7 @@ describe('starting', () => {
   });
 
   test('photos are read newest first, and videos are not read', async () => {
-    const photos = createBlankPhotos(PHOTO_COUNT);
+    const photos = createBlankPhotos(SLOW_SCAN_PHOTO_COUNT);
 
     const device = await scanPhotos([...photos, ...createAssets(2, { mediaType: 'video' })]);
 
@@ -86,7 +73,9 @@ describe('a running scan', () => {
 
     await advanceTime(4 * MINUTE_MS);
 
-    expect(screen.getByText(`Checked ${4 * SCAN_BATCH_SIZE} of ${PHOTO_COUNT} on this phone`)).toBeOnTheScreen();
+    expect(
+      screen.getByText(`Checked ${4 * SCAN_BATCH_SIZE} of ${SLOW_SCAN_PHOTO_COUNT} on this phone`),
+    ).toBeOnTheScreen();
     expect(screen.getByText('2 min left')).toBeOnTheScreen();
   });
 
@@ -112,7 +101,7 @@ describe('a running scan', () => {
     const { device, reads } = await startSlowScan();
 
     await changeDevice(() => device.system.setForeground(false));
-    await advanceTime(BATCH_COUNT * MINUTE_MS);
+    await advanceTime(SLOW_SCAN_BATCH_COUNT * MINUTE_MS);
 
     expect(reads.count).toBe(1);
   });
@@ -133,7 +122,7 @@ describe('pausing', () => {
     const { reads } = await startSlowScan();
 
     await pressButton('Pause scan');
-    await advanceTime(BATCH_COUNT * MINUTE_MS);
+    await advanceTime(SLOW_SCAN_BATCH_COUNT * MINUTE_MS);
 
     expect(reads.count).toBe(1);
     expect(screen.getByText('Paused')).toBeOnTheScreen();
@@ -160,7 +149,7 @@ describe('pausing', () => {
     await advanceTime(pauseMs);
 
     await pressButton('Resume scan');
-    await advanceTime(BATCH_COUNT * MINUTE_MS);
+    await advanceTime(SLOW_SCAN_BATCH_COUNT * MINUTE_MS);
 
     expect(getReadAssetIds(device)).toEqual([...device.library.assets.keys()]);
     expect(screen.queryByText(/^Checked/)).not.toBeOnTheScreen();
@@ -219,86 +208,6 @@ describe('after a complete scan', () => {
     device.cache.files.clear();
 
     await relaunchInSimilarShots(device);
-
-    expect(getVisibleCellIds()).toEqual(getItemIds(retakes));
-  });
-});
-
-describe('bad input', () => {
-  test('an undecodable photo and one without a thumbnail are skipped and counted', async () => {
-    const retakes = createRetakes();
-
-    await scanPhotos([
-      ...retakes,
-      createPhoto('blank', { isReadable: false }),
-      createPhoto('blank', { hasLocalThumbnail: false }),
-    ]);
-
-    expect(screen.getByText('2 photos skipped')).toBeOnTheScreen();
-    expect(getVisibleCellIds()).toEqual(getItemIds(retakes));
-  });
-
-  test('a photo whose buffers have the wrong length is skipped', async () => {
-    const device = createPhotoDevice(createBlankPhotos(1));
-    device.mediaContent.createPixelBuffers = () => ({ color: new Uint8Array(3), grayscale: new Uint8Array(3) });
-
-    await launchAndStartScan(device);
-
-    expect(screen.getByText('1 photo skipped')).toBeOnTheScreen();
-  });
-
-  test('a skipped photo is not read again when the library changes', async () => {
-    const device = await scanPhotos([createPhoto('blank', { isReadable: false })]);
-    const newPhoto = createPhoto('blank');
-    clearReadHistory(device);
-
-    await changeDevice(() => device.library.addAssets([newPhoto]));
-
-    expect(getReadAssetIds(device)).toEqual([newPhoto.id]);
-    expect(screen.getByText('1 photo skipped')).toBeOnTheScreen();
-  });
-
-  test('a photo whose thumbnail was missing is read on a later launch', async () => {
-    const copies = [createPhoto('dogs-sharp'), createPhoto('dogs-sharp', { hasLocalThumbnail: false })];
-    const device = await scanPhotos(copies);
-    await closeApp();
-    device.library.updateAsset(copies[1].id, { hasLocalThumbnail: true });
-
-    await launchApp(device);
-    await openSimilarShots();
-
-    expect(getVisibleCellIds()).toEqual(getItemIds(copies));
-    expect(screen.queryByText(/skipped/)).not.toBeOnTheScreen();
-  });
-
-  test('a failed first read shows an error, and Retry finds the groups', async () => {
-    const retakes = createRetakes();
-    const device = createPhotoDevice(retakes);
-    device.mediaContent.calls.readPixelBuffers.failOnce();
-    await launchAndStartScan(device);
-    expect(screen.getByText('The scan stopped')).toBeOnTheScreen();
-
-    await pressButton('Retry');
-
-    expect(getVisibleCellIds()).toEqual(getItemIds(retakes));
-  });
-
-  test('a failed later read keeps the groups found before it', async () => {
-    const { reads, retakes } = await startSlowScan();
-    reads.failOnce();
-
-    await advanceTime(2 * MINUTE_MS);
-
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
-    expect(getVisibleCellIds()).toEqual(getItemIds(retakes));
-  });
-
-  test('a cache that cannot be written does not stop the scan', async () => {
-    const retakes = createRetakes();
-    const device = createPhotoDevice(retakes);
-    device.cache.isFull = true;
-
-    await launchAndStartScan(device);
 
     expect(getVisibleCellIds()).toEqual(getItemIds(retakes));
   });

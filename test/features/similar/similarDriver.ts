@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import sharp, { type Sharp } from 'sharp';
-import { HOUR_MS, SECOND_MS } from '@/constants/time';
+import { SCAN_BATCH_SIZE } from '@/constants/scan';
+import { MINUTE_MS, HOUR_MS, SECOND_MS } from '@/constants/time';
 import { PIXEL_BUFFER_SIZES } from '@/lib/similarity';
 import { decodePixelBuffers } from '@/scripts/decode-pixel-buffers';
 import type { FakeAsset } from '@/test/fakes/createFakeAsset';
@@ -106,4 +107,18 @@ export function getKeepMarkedIds(): string[] {
   return screen
     .queryAllByRole('checkbox', { checked: true })
     .map((cell) => String(cell.props.testID).replace('cell-', ''));
+}
+
+export const SLOW_SCAN_BATCH_COUNT = 6;
+export const SLOW_SCAN_PHOTO_COUNT = SLOW_SCAN_BATCH_COUNT * SCAN_BATCH_SIZE;
+
+/** Starts a scan in which each batch takes a minute and the first one holds a group. */
+export async function startSlowScan() {
+  const blankPhotos = createBlankPhotos(SLOW_SCAN_PHOTO_COUNT - 3);
+  const retakes = createRetakes();
+  const device = createPhotoDevice([...blankPhotos, ...retakes]);
+  const reads = device.mediaContent.calls.readPixelBuffers;
+  reads.delayMs = MINUTE_MS;
+  await launchAndStartScan(device);
+  return { device, reads, retakes };
 }

@@ -15,21 +15,21 @@ function clearFirstLayoutRow(features: ImageFeatures): ImageFeatures {
 }
 
 describe('CopyIndex', () => {
-  it('finds each value, and no other, after the table has grown', () => {
+  test('finds each value, and no other, after the table has grown', () => {
     const index = new CopyIndex<number>();
     for (const seed of SEEDS) index.addValue(createRandomFeatures(seed), seed);
 
     expect(SEEDS.flatMap((seed) => [...index.findCandidates(createRandomFeatures(seed))])).toEqual(SEEDS);
   });
 
-  it('finds a value by one shared layout row', () => {
+  test('finds a value by one shared layout row', () => {
     const index = new CopyIndex<string>();
     index.addValue(clearFirstLayoutRow(createRandomFeatures(1)), 'original');
 
     expect([...index.findCandidates(clearFirstLayoutRow(createRandomFeatures(2)))]).toEqual(['original']);
   });
 
-  it('returns a bounded number of candidates for a row that every photo shares', () => {
+  test('returns a bounded number of candidates for a row that every photo shares', () => {
     const index = new CopyIndex<number>();
     for (const seed of SEEDS) index.addValue(clearFirstLayoutRow(createRandomFeatures(seed)), seed);
 

@@ -11,11 +11,11 @@ describe('PhotoGrouper', () => {
     photos = await analyzeSequence([recompressImage(getSamplePath('dogs'), 300), ...names.map(getSamplePath)]);
   });
 
-  it('has no groups before any photo is added', () => {
+  test('has no groups before any photo is added', () => {
     expect(new PhotoGrouper().getGroups()).toEqual([]);
   });
 
-  it('puts a copy, its original and their retake in one group of retakes', () => {
+  test('puts a copy, its original and their retake in one group of retakes', () => {
     expect(groupPhotos(photos)).toContainEqual({
       id: '0',
       kind: 'retakes',
@@ -23,11 +23,11 @@ describe('PhotoGrouper', () => {
     });
   });
 
-  it('orders groups by their newest member, not by when they were found', () => {
+  test('orders groups by their newest member, not by when they were found', () => {
     expect(groupPhotos(photos).map(({ id }) => id)).toEqual(['0', '1']);
   });
 
-  it.each([1, 2, 7])('gives the same groups for batches of %i as for one batch', (batchSize) => {
+  test.each([1, 2, 7])('gives the same groups for batches of %i as for one batch', (batchSize) => {
     const grouper = new PhotoGrouper();
     for (const batch of splitIntoBatches(photos, batchSize)) {
       grouper.addPhotos(batch);
@@ -37,7 +37,7 @@ describe('PhotoGrouper', () => {
     expect(grouper.getGroups()).toEqual(groupPhotos(photos));
   });
 
-  it('returns the same array after a batch that changes no group', () => {
+  test('returns the same array after a batch that changes no group', () => {
     const grouper = new PhotoGrouper();
     grouper.addPhotos(photos.slice(0, 3));
     const groups = grouper.getGroups();
@@ -47,7 +47,7 @@ describe('PhotoGrouper', () => {
     expect(grouper.getGroups()).toBe(groups);
   });
 
-  it('keeps the identity of a group while another one changes', () => {
+  test('keeps the identity of a group while another one changes', () => {
     const grouper = new PhotoGrouper();
     grouper.addPhotos(photos.slice(0, 3));
     const [group] = grouper.getGroups();
@@ -57,7 +57,7 @@ describe('PhotoGrouper', () => {
     expect(grouper.getGroups()[1]).toBe(group);
   });
 
-  it('reads features from an unaligned subarray', () => {
+  test('reads features from an unaligned subarray', () => {
     const unalignedPhotos = photos.map(({ item, features }) => ({
       item,
       features: Uint8Array.of(255, ...features, 255).subarray(1, -1),

@@ -32,7 +32,7 @@ describe('suggestBestShot', () => {
     });
   });
 
-  it('keeps the sharpest retake and marks the rest aside', () => {
+  test('keeps the sharpest retake and marks the rest aside', () => {
     expect(getSuggestion([blurred, original])).toEqual({
       id: 'original',
       reason: 'sharpest',
@@ -40,20 +40,20 @@ describe('suggestBestShot', () => {
     });
   });
 
-  it('prefers a sharp retake to a blurred one with more pixels', () => {
+  test('prefers a sharp retake to a blurred one with more pixels', () => {
     expect(getSuggestion([blurred, smallCopy])).toMatchObject({ id: 'smallCopy', reason: 'sharpest' });
   });
 
-  it('prefers the copy with the most pixels, even to one that measures sharper', () => {
+  test('prefers the copy with the most pixels, even to one that measures sharper', () => {
     expect(getSharpness(smallCopy.features)).toBeGreaterThan(getSharpness(original.features));
     expect(getSuggestion([smallCopy, original])).toMatchObject({ id: 'original', reason: 'highestResolution' });
   });
 
-  it('prefers the largest copy of the sharpest retake', () => {
+  test('prefers the largest copy of the sharpest retake', () => {
     expect(getSuggestion([smallCopy, blurred, original])).toMatchObject({ id: 'original', reason: 'sharpest' });
   });
 
-  it('prefers an original to a converted copy with more than twice its bytes', async () => {
+  test('prefers an original to a converted copy with more than twice its bytes', async () => {
     const convertedImage = await sharp(ORIGINAL_PATH).png().toBuffer();
     const converted = await analyzeImage(convertedImage, { id: 'converted', creationTime: DAY_MS });
 
@@ -61,13 +61,13 @@ describe('suggestBestShot', () => {
     expect(getSuggestion([converted, original])).toMatchObject({ id: 'original', reason: 'original' });
   });
 
-  it('gives the reason "original" when the two largest copies have equal dimensions', () => {
+  test('gives the reason "original" when the two largest copies have equal dimensions', () => {
     const duplicate = updateItem(original, { id: 'duplicate', creationTime: DAY_MS });
 
     expect(getSuggestion([smallCopy, duplicate, original])).toMatchObject({ id: 'original', reason: 'original' });
   });
 
-  it('prefers the kept one of two equal copies', () => {
+  test('prefers the kept one of two equal copies', () => {
     const duplicate = updateItem(original, { id: 'duplicate', creationTime: DAY_MS });
 
     expect(getSuggestion([duplicate, original], { duplicate: 'keep' })?.marks).toEqual({
@@ -76,25 +76,25 @@ describe('suggestBestShot', () => {
     });
   });
 
-  it('prefers a favorite to a sharper photo', () => {
+  test('prefers a favorite to a sharper photo', () => {
     expect(getSuggestion([original, updateItem(blurred, { isFavorite: true })])).toMatchObject({
       id: 'blurred',
       reason: 'favorite',
     });
   });
 
-  it('passes over a sharper photo that is already aside', () => {
+  test('passes over a sharper photo that is already aside', () => {
     expect(getSuggestion([original, blurred], { original: 'aside' })?.marks).toEqual({
       original: 'aside',
       blurred: 'keep',
     });
   });
 
-  it('returns null when every member is already aside', () => {
+  test('returns null when every member is already aside', () => {
     expect(getSuggestion([original, blurred], { original: 'aside', blurred: 'aside' })).toBeNull();
   });
 
-  it('never marks the best shot, a favorite or a kept photo aside', () => {
+  test('never marks the best shot, a favorite or a kept photo aside', () => {
     const state = fc.record({
       isFavorite: fc.boolean(),
       choice: fc.constantFrom<Choice | null>('keep', 'aside', null),

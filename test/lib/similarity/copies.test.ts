@@ -6,7 +6,7 @@ const MONTH_APART = { intervalMs: 30 * DAY_MS };
 const ORIGINAL_PATH = getSamplePath('budgie');
 
 describe('copies', () => {
-  it.each([
+  test.each([
     ['an exact', () => ORIGINAL_PATH],
     ['a recompressed', () => recompressImage(ORIGINAL_PATH)],
     ['a resized', () => recompressImage(ORIGINAL_PATH, 200)],
@@ -17,7 +17,7 @@ describe('copies', () => {
     expect(groupPhotos(photos)).toEqual([{ id: '0', kind: 'copies', members: [photos[0], photos[6]] }]);
   });
 
-  it('groups copies whose dates and dimensions are unknown', async () => {
+  test('groups copies whose dates and dimensions are unknown', async () => {
     const photos = await analyzeSequence([recompressImage(ORIGINAL_PATH, 400), ORIGINAL_PATH], {
       creationTime: null,
       width: 0,
@@ -27,7 +27,7 @@ describe('copies', () => {
     expect(getGroupedIndexes(photos)).toEqual([[0, 1]]);
   });
 
-  it.each([
+  test.each([
     ['a black-and-white edit', () => sharp(ORIGINAL_PATH).grayscale().toBuffer()],
     ['a stretched version', () => sharp(ORIGINAL_PATH).resize(400, 400, { fit: 'fill' }).toBuffer()],
     ['a crop', () => getSamplePath('budgie-portrait')],
@@ -35,7 +35,7 @@ describe('copies', () => {
     expect(getGroupedIndexes(await analyzeSequence([createEdit(), ORIGINAL_PATH], MONTH_APART))).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['black frames', 'black', 'black'],
     ['clear skies', 'steelblue', 'lightblue'],
   ])('does not group two %s', async (_description, topColor, bottomColor) => {
@@ -44,13 +44,13 @@ describe('copies', () => {
     expect(getGroupedIndexes(await analyzeSequence([image, image]))).toEqual([]);
   });
 
-  it('does not group screenshots that differ by one small mark', async () => {
+  test('does not group screenshots that differ by one small mark', async () => {
     const images = [4, 6].map((badgeWidth) => renderScreenshot('inbox', { badgeWidth }));
 
     expect(getGroupedIndexes(await analyzeSequence(images, MONTH_APART))).toEqual([]);
   });
 
-  it('finds the exact copy of a screenshot behind many near-identical ones', async () => {
+  test('finds the exact copy of a screenshot behind many near-identical ones', async () => {
     const images = [2, 4, 6, 8, 10, 12, 14, 16, 18, 20, 22, 2].map((badgeWidth) =>
       renderScreenshot('inbox', { badgeWidth }),
     );
@@ -58,7 +58,7 @@ describe('copies', () => {
     expect(getGroupedIndexes(await analyzeSequence(images, { isScreenCapture: true }))).toEqual([[0, 11]]);
   });
 
-  it('groups a resized page with its own original only', async () => {
+  test('groups a resized page with its own original only', async () => {
     const [page, otherPage] = await Promise.all(['first', 'second'].map(renderPhotographedPage));
     const photos = await analyzeSequence([recompressImage(page, 420), otherPage, page], MONTH_APART);
 

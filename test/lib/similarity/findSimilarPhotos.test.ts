@@ -25,7 +25,7 @@ function createManifest(paths: string[]) {
 describe('find-similar-photos', () => {
   const [sharpPath, blurredPath, unrelatedPath] = ['dogs', 'dogs-retake-3', 'stream'].map(getSamplePath);
 
-  it('prints the groups and the blurry photos', () => {
+  test('prints the groups and the blurry photos', () => {
     const { stdout } = runCommand(createManifest([sharpPath, blurredPath, unrelatedPath]));
 
     expect(JSON.parse(stdout)).toEqual({
@@ -34,14 +34,14 @@ describe('find-similar-photos', () => {
     });
   });
 
-  it('skips and counts files that are missing or cannot be decoded', () => {
+  test('skips and counts files that are missing or cannot be decoded', () => {
     const { stdout, stderr } = runCommand(createManifest([blurredPath, 'missing.jpg', 'package.json']));
 
     expect(stderr).toContain('Skipped 2 of 3 files');
     expect(JSON.parse(stdout)).toEqual({ groups: [], blurryPaths: [blurredPath] });
   });
 
-  it('fails and names the invalid field of a manifest', () => {
+  test('fails and names the invalid field of a manifest', () => {
     const { status, stderr } = runCommand([{ path: sharpPath, creationTime: 'yesterday' }]);
 
     expect(status).toBe(1);

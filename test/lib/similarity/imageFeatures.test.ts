@@ -20,24 +20,24 @@ function createNoiseBuffers(): PixelBuffers {
 describe('extractImageFeatures', () => {
   const buffers = createNoiseBuffers();
 
-  it('returns a fixed number of bytes, within the cache budget of 320', () => {
+  test('returns a fixed number of bytes, within the cache budget of 320', () => {
     expect(extractImageFeatures(buffers)).toHaveLength(IMAGE_FEATURES_BYTE_COUNT);
     expect(IMAGE_FEATURES_BYTE_COUNT).toBeLessThanOrEqual(320);
   });
 
-  it('ignores the unused byte of each colour pixel', () => {
+  test('ignores the unused byte of each colour pixel', () => {
     const color = buffers.color.map((value, index) => (index % 4 === 3 ? 0 : value));
 
     expect(extractImageFeatures({ ...buffers, color })).toEqual(extractImageFeatures(buffers));
   });
 
-  it.each(['color', 'grayscale'] as const)('rejects a %s buffer of the wrong length', (bufferName) => {
+  test.each(['color', 'grayscale'] as const)('rejects a %s buffer of the wrong length', (bufferName) => {
     expect(() => extractImageFeatures({ ...buffers, [bufferName]: new Uint8Array(10) })).toThrow(
       `buffers.${bufferName} has 10 bytes`,
     );
   });
 
-  it('changes its output only together with IMAGE_FEATURES_VERSION', () => {
+  test('changes its output only together with IMAGE_FEATURES_VERSION', () => {
     const outputHash = hashString(extractImageFeatures(buffers).join());
 
     expect({ version: IMAGE_FEATURES_VERSION, outputHash }).toEqual({ version: 4, outputHash: 1975198541 });

@@ -12,7 +12,7 @@ import {
 const RETAKE_PAIR = ['dogs', 'dogs-retake-1'].map(getSamplePath);
 
 describe('retakes', () => {
-  it('groups the retakes of each sample scene, including the blurred one', async () => {
+  test('groups the retakes of each sample scene, including the blurred one', async () => {
     const names = ['dogs', 'paint-brushes'].flatMap((name) => [
       name,
       `${name}-retake-1`,
@@ -26,13 +26,13 @@ describe('retakes', () => {
     ]);
   });
 
-  it('does not group different scenes taken seconds apart', async () => {
+  test('does not group different scenes taken seconds apart', async () => {
     const names = ['autumn-ridge', 'mountain-path', 'stream', 'fig', 'dragonfly', 'nuthatch', 'bridge', 'sunset'];
 
     expect(getGroupedIndexes(await analyzeSequence(names.map(getSamplePath)))).toEqual([]);
   });
 
-  it('groups a retake with different framing and exposure', async () => {
+  test('groups a retake with different framing and exposure', async () => {
     const retake = sharp(await renderScene('garden', { panX: 70 }))
       .linear(0.7)
       .toBuffer();
@@ -40,28 +40,28 @@ describe('retakes', () => {
     expect(getGroupedIndexes(await analyzeSequence([renderScene('garden'), retake]))).toEqual([[0, 1]]);
   });
 
-  it('leaves out an unrelated photo between two retakes', async () => {
+  test('leaves out an unrelated photo between two retakes', async () => {
     const photos = await analyzeSequence(['dogs', 'bridge', 'dogs-retake-1'].map(getSamplePath));
 
     expect(getGroupedIndexes(photos)).toEqual([[0, 2]]);
   });
 
-  it('does not group photos taken an hour apart', async () => {
+  test('does not group photos taken an hour apart', async () => {
     expect(getGroupedIndexes(await analyzeSequence(RETAKE_PAIR, { intervalMs: 3_600_000 }))).toEqual([]);
   });
 
-  it('does not group undated photos', async () => {
+  test('does not group undated photos', async () => {
     expect(getGroupedIndexes(await analyzeSequence(RETAKE_PAIR, { creationTime: null }))).toEqual([]);
   });
 
-  it('groups a burst of nearly identical frames as retakes, not copies', async () => {
+  test('groups a burst of nearly identical frames as retakes, not copies', async () => {
     const frames = Array.from({ length: 8 }, (_value, index) => renderScene('park', { personX: 200 + index }));
     const photos = await analyzeSequence(frames, { intervalMs: 100 });
 
     expect(groupPhotos(photos)).toEqual([{ id: '0', kind: 'retakes', members: photos }]);
   });
 
-  it('splits a slow pan, so that the frames of each group overlap', async () => {
+  test('splits a slow pan, so that the frames of each group overlap', async () => {
     const framesPerSceneWidth = 6;
     const frames = Array.from({ length: 3 * framesPerSceneWidth }, (_value, index) =>
       renderScene('valley', { panX: (index * SCENE_WIDTH) / framesPerSceneWidth }),
@@ -73,7 +73,7 @@ describe('retakes', () => {
     for (const indexes of groups) expect(Math.max(...indexes) - Math.min(...indexes)).toBeLessThan(framesPerSceneWidth);
   });
 
-  it('does not merge two groups through one photo that resembles both', async () => {
+  test('does not merge two groups through one photo that resembles both', async () => {
     const scenes = await Promise.all(
       ['garden', 'valley'].flatMap((seed) => [renderScene(seed), renderScene(seed, { panX: 10 })]),
     );
@@ -86,7 +86,7 @@ describe('retakes', () => {
     ]);
   });
 
-  it.each([
+  test.each([
     ['scanned pages', renderScannedPage],
     ['photographed pages', renderPhotographedPage],
     ['light screenshots', (seed: string) => renderScreenshot(seed)],
@@ -95,7 +95,7 @@ describe('retakes', () => {
     expect(getGroupedIndexes(await analyzeSequence(['first', 'second', 'third'].map(renderImage)))).toEqual([]);
   });
 
-  it('does not group screen captures that show similar photographs', async () => {
+  test('does not group screen captures that show similar photographs', async () => {
     expect(getGroupedIndexes(await analyzeSequence(RETAKE_PAIR, { isScreenCapture: true }))).toEqual([]);
   });
 });

@@ -12,7 +12,7 @@ import {
 } from './generatedImages';
 
 describe('isBlurry', () => {
-  it.each([
+  test.each([
     ['a blurred sample photograph', () => getSamplePath('dogs-retake-3')],
     ['a defocused scene', () => renderScene('park', { hasBlurredBackground: true })],
     ['camera shake in one direction', () => applyHorizontalMotionBlur(getSamplePath('dogs'), 41)],
@@ -20,7 +20,7 @@ describe('isBlurry', () => {
     expect(isBlurry((await analyzeImage(createImage())).features)).toBe(true);
   });
 
-  it.each([
+  test.each([
     ['a sharp photograph', () => getSamplePath('dogs')],
     ['a dim but sharp photograph', () => sharp(getSamplePath('dogs')).linear(0.3).toBuffer()],
     ['a close-up with shallow depth of field', () => getSamplePath('dragonfly')],
@@ -42,13 +42,13 @@ describe('isBlurry', () => {
     ['tree trunks', 35, 55],
     ['a horizon', SCENE_WIDTH, SCENE_WIDTH],
   ])('with the parallel edges of %s', (_description, stripeWidth, gapWidth) => {
-    it.each([0, 3, 22, 45, 70, 90])('is false at %i degrees', async (angleDegrees) => {
+    test.each([0, 3, 22, 45, 70, 90])('is false at %i degrees', async (angleDegrees) => {
       const { features } = await analyzeImage(renderStripes(stripeWidth, gapWidth, angleDegrees));
 
       expect(isBlurry(features)).toBe(false);
     });
 
-    it('is true when they are defocused', async () => {
+    test('is true when they are defocused', async () => {
       const { features } = await analyzeImage(applyDefocus(await renderStripes(stripeWidth, gapWidth, 22), 4));
 
       expect(isBlurry(features)).toBe(true);
@@ -57,7 +57,7 @@ describe('isBlurry', () => {
 });
 
 describe('getSharpness', () => {
-  it('decreases as defocus increases', async () => {
+  test('decreases as defocus increases', async () => {
     const photos = await analyzeSequence([1, 3, 8].map((sigma) => applyDefocus(getSamplePath('dogs'), sigma)));
     const [slight, moderate, severe] = photos.map(({ features }) => getSharpness(features));
 
@@ -65,7 +65,7 @@ describe('getSharpness', () => {
     expect(moderate).toBeGreaterThan(severe);
   });
 
-  it('is lower for camera shake that leaves parallel streaks than for the sharp photograph', async () => {
+  test('is lower for camera shake that leaves parallel streaks than for the sharp photograph', async () => {
     const imagePath = getSamplePath('dogs');
     const photos = await analyzeSequence([imagePath, applyHorizontalMotionBlur(imagePath, 101)]);
     const [steady, shaken] = photos.map(({ features }) => getSharpness(features));
