@@ -16,10 +16,10 @@ interface ShortcutCardProps {
 /** A card that leads straight into sorting. */
 export default function ShortcutCard({ coverId, caption, title, onPress }: ShortcutCardProps) {
   const { colors } = useTheme();
-  const { isLargeText } = useLayoutClass();
+  const { isLargeText, isNarrow } = useLayoutClass();
   return (
     <Card label={joinLabels(caption, title)} onPress={onPress} style={styles.card}>
-      {!isLargeText && <Thumbnail assetId={coverId} style={styles.cover} />}
+      {!isLargeText && !isNarrow && <Thumbnail assetId={coverId} style={styles.cover} />}
       <View style={styles.text}>
         <Text variant="caption" color={colors.mutedText}>
           {caption}
@@ -34,9 +34,9 @@ export default function ShortcutCard({ coverId, caption, title, onPress }: Short
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 10 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: 10 },
   cover: { width: 48, height: 48, borderRadius: radius.control },
-  text: { flex: 1 },
+  text: { flex: 1, paddingStart: spacing.xs },
   arrow: {
     width: layout.minTouchTarget,
     height: layout.minTouchTarget,

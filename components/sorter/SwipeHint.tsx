@@ -51,7 +51,7 @@ export default function SwipeHint({ dragProgress }: { dragProgress: SharedValue<
     <Animated.View aria-hidden testID="swipe-hint" style={[StyleSheet.absoluteFill, styles.overlay, fadeStyle]}>
       <DirectionalView direction="ltr" style={styles.panel}>
         <HintSide choice="aside" label={formatMessage('sorter.hintAside')} />
-        <Animated.View style={handStyle}>
+        <Animated.View style={[styles.hand, handStyle]}>
           <Icon name="hand-left-outline" size={34} color={palette.white} />
         </Animated.View>
         <HintSide choice="keep" label={formatMessage('sorter.hintKeep')} />
@@ -64,12 +64,13 @@ const styles = StyleSheet.create({
   overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.md, pointerEvents: 'none' },
   panel: {
     width: '100%',
-    maxWidth: 290,
+    maxWidth: 264,
     flexDirection: 'row',
     gap: spacing.sm,
     padding: spacing.md,
     borderRadius: radius.dialog,
     backgroundColor: palette.mediaScrim,
   },
+  hand: { position: 'absolute', top: spacing.md, start: 0, end: 0, alignItems: 'center' },
   side: { flex: 1, alignItems: 'center', gap: spacing.sm },
 });

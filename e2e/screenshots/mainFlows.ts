@@ -25,7 +25,7 @@ export const MAIN_FLOWS: Flows = {
     await session.saveScreenshot('sorter-drag');
     await app.endDrag();
     await session.tapControl('common.back');
-    await session.getControl('months.continue').scrollIntoViewIfNeeded();
+    await session.getControl('months.continue').evaluate((card) => card.scrollIntoView({ block: 'end' }));
     await session.saveScreenshot('months');
 
     await session.tapControl('months.continue');
