@@ -20,7 +20,7 @@ export const SCREEN_CAPTURE_PATH_PATTERNS = [
 /** Stored decisions and deletion records contain the result, so its format must not change. */
 export function createFingerprint(fileName: string | null, dateTakenMs: number | null): string {
   // expo-media-library lists a `DATE_TAKEN` of 0 as null, while the trash listing returns the column unconverted.
-  return `${dateTakenMs ?? 0}:${fileName ?? ''}`;
+  return [dateTakenMs ?? 0, fileName ?? ''].join(':');
 }
 
 export function convertIosRow(row: AssetRow): AssetMetadata {
