@@ -11,7 +11,7 @@ export interface GroupMember extends ItemChoice {
   /** The number by which the user knows the member, from 1. */
   position: number;
   suggestedMark: Choice;
-  /** Null for every member but the best shot. */
+  /** Set only on the best shot, and only if no better member is aside. */
   bestShotReason: BestShotReason | null;
 }
 

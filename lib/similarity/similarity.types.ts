@@ -30,7 +30,8 @@ export type BestShotReason = 'favorite' | 'sharpest' | 'highestResolution' | 'or
 
 export interface BestShotSuggestion<Item extends SimilarityItem = SimilarityItem> {
   bestShot: Item;
-  reason: BestShotReason;
+  /** Null when a better member is already aside, so that `bestShot` is only the best of the rest. */
+  reason: BestShotReason | null;
   /** The suggested choice for every member, by item id. */
   marks: Map<string, Choice>;
 }

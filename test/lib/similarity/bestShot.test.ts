@@ -90,6 +90,10 @@ describe('suggestBestShot', () => {
     });
   });
 
+  test('gives no reason when a sharper photo is already aside', () => {
+    expect(getSuggestion([original, blurred], { original: 'aside' })?.reason).toBeNull();
+  });
+
   test('returns null when every member is already aside', () => {
     expect(getSuggestion([original, blurred], { original: 'aside', blurred: 'aside' })).toBeNull();
   });
