@@ -45,6 +45,11 @@ export function createSizeFormatters(platform: DevicePlatform, formatMessage: Fo
       return joinDetails(countText, formatFreeableSize(selection));
     },
 
+    /** Like `formatCountAndSize`, where the size could be read as space on the phone. */
+    formatCountAndFreeableSize(total: SizeTotal): string {
+      return joinDetails(formatMessage('common.itemCount', { count: total.itemCount }), formatFreeableSize(total));
+    },
+
     /** Formats as "312 items · 2.4 GB", without the size while none is known. */
     formatCountAndSize(total: SizeTotal): string {
       return joinDetails(formatMessage('common.itemCount', { count: total.itemCount }), formatSizeTotal(total));

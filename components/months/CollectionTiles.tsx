@@ -24,7 +24,7 @@ const QUERY_TILES = {
 
 function QueryTile({ kind }: { kind: keyof typeof QUERY_TILES }) {
   const { icon, tint, showsSize } = QUERY_TILES[kind];
-  const { formatMessage, formatSizeTotal } = useLocalization();
+  const { formatMessage, formatFreeableSize } = useLocalization();
   const { openSorter } = useAppNavigation();
   const collection = useMemo(() => ({ kind }), [kind]);
   const title = useCollectionTitle(collection);
@@ -33,7 +33,7 @@ function QueryTile({ kind }: { kind: keyof typeof QUERY_TILES }) {
   const total = useMemo(() => sizes.getTotal(items), [sizes, items]);
   if (items.length === 0) return null;
 
-  const detail = (showsSize && formatSizeTotal(total)) || formatMessage('common.itemCount', { count: items.length });
+  const detail = (showsSize && formatFreeableSize(total)) || formatMessage('common.itemCount', { count: items.length });
   return (
     <CollectionTile icon={icon} tint={tint} title={title} detail={detail} onPress={() => openSorter(collection)} />
   );

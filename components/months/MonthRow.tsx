@@ -29,7 +29,7 @@ function findCoverId(month: Month, filter: MediaFilter): string {
 
 function MonthRow({ month, filter, isReady }: MonthRowProps) {
   const { colors } = useTheme();
-  const { formatMessage, formatMonth, formatNumber, formatCountAndSize } = useLocalization();
+  const { formatMessage, formatMonth, formatNumber, formatCountAndFreeableSize } = useLocalization();
   const { openSorter } = useAppNavigation();
   const { monthKey } = month;
   const progress = useMonthProgress(month, filter);
@@ -37,7 +37,7 @@ function MonthRow({ month, filter, isReady }: MonthRowProps) {
   const coverId = useMemo(() => findCoverId(month, filter), [month, filter]);
 
   const title = formatMonth(monthKey);
-  const summary = formatCountAndSize(sizes.getMonthsTotal([month], filter));
+  const summary = formatCountAndFreeableSize(sizes.getMonthsTotal([month], filter));
   const percent = getDecidedPercent(progress);
   const { keepCount, asideCount, totalCount } = progress;
   const details = joinLabels(

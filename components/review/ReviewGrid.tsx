@@ -25,7 +25,7 @@ interface ReviewGridProps {
 
 function SectionHeader({ monthKey, items }: ReviewSection) {
   const { colors } = useTheme();
-  const { formatMonth, formatCountAndSize } = useLocalization();
+  const { formatMonth, formatCountAndFreeableSize } = useLocalization();
   const sizes = useSizeStore((state) => state.sizes);
   return (
     <View style={styles.sectionHeader}>
@@ -33,7 +33,7 @@ function SectionHeader({ monthKey, items }: ReviewSection) {
         {formatMonth(monthKey)}
       </Text>
       <Text variant="captionStrong" color={colors.mutedText}>
-        {formatCountAndSize(sizes.getTotal(items))}
+        {formatCountAndFreeableSize(sizes.getTotal(items))}
       </Text>
     </View>
   );

@@ -1,7 +1,7 @@
 import ShortcutCard from '@/components/common/ShortcutCard';
 import { Section } from '@/components/ui';
 import { useLocalization } from '@/contexts';
-import { useFocusedSizes } from '@/hooks/focusedSelectors';
+import { useFocusedDecisions, useFocusedSizes } from '@/hooks/focusedSelectors';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useCollectionItems } from '@/hooks/useCollectionItems';
 import type { Collection } from '@/types/decision.types';
@@ -11,7 +11,8 @@ const LARGEST_COLLECTION: Collection = { kind: 'largest' };
 export default function LargestShortcut() {
   const { formatMessage, formatFreeableSize } = useLocalization();
   const { openSorter } = useAppNavigation();
-  const items = useCollectionItems(LARGEST_COLLECTION);
+  const { getChoice } = useFocusedDecisions();
+  const items = useCollectionItems(LARGEST_COLLECTION).filter((item) => getChoice(item) === null);
   const size = formatFreeableSize(useFocusedSizes().getTotal(items));
   if (size === null) return null;
 

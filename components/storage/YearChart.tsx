@@ -3,11 +3,11 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import DirectionalView from '@/components/common/DirectionalView';
 import { ListSection, Text } from '@/components/ui';
 import { palette, radius, spacing } from '@/constants/theme';
-import { useLocalization } from '@/contexts';
+import { useLocalization, useServices } from '@/contexts';
 import { useFocusedIndex, useFocusedSizes } from '@/hooks/focusedSelectors';
 import { useTheme } from '@/hooks/useTheme';
 import { groupMonthsByYear } from '@/lib/library/libraryIndex';
-import { joinLabels } from '@/utils/text';
+import { joinDetails, joinLabels } from '@/utils/text';
 
 const MAX_BAR_HEIGHT = 96;
 const MIN_BAR_HEIGHT = 4;
@@ -17,6 +17,7 @@ export default function YearChart() {
   const { colors } = useTheme();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const { formatMessage, formatYear, formatSizeTotal } = useLocalization();
+  const { platform } = useServices().system;
   const { months } = useFocusedIndex();
   const { getMonthsTotal } = useFocusedSizes();
   const years = [...groupMonthsByYear(months)].reverse().map(([year, yearMonths]) => ({
@@ -27,7 +28,12 @@ export default function YearChart() {
   if (maxByteCount === 0) return null;
 
   return (
-    <ListSection title={formatMessage('storage.yearSection')}>
+    <ListSection
+      title={joinDetails(
+        formatMessage('storage.yearSection'),
+        platform === 'ios' && formatMessage('storage.librarySection.ios'),
+      )}
+    >
       <DirectionalView direction="ltr">
         <ScrollView
           ref={scrollRef}

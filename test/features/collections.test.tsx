@@ -12,7 +12,7 @@ test('Largest lists the items of at least 10 MB, largest first', async () => {
   const assets = [20e6, 9e6, 300e6].flatMap((byteCount) => createAssets(1, { byteCount }));
   await launchApp(createDevice(assets));
 
-  await openCollectionGrid(/^Largest, 320 MB$/);
+  await openCollectionGrid(/^Largest, (up to )?320 MB$/);
 
   expect(getVisibleCellIds()).toEqual([assets[2].id, assets[0].id]);
 });

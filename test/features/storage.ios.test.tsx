@@ -16,6 +16,11 @@ describe('with a 400 GB iCloud library on a 128 GB phone', () => {
     expect(screen.getByRole('button', { name: 'Storage, 117 GB used, 11 GB free' })).toBeOnTheScreen();
   });
 
+  test('tiles and month rows present their sizes as upper bounds', () => {
+    expect(screen.getByRole('button', { name: 'Largest, up to 400 GB' })).toBeOnTheScreen();
+    expect(screen.getByText('400 items · up to 400 GB')).toBeOnTheScreen();
+  });
+
   test('Storage shows the library size apart from the phone, as including iCloud', async () => {
     await openStorage();
 

@@ -10,6 +10,7 @@ import {
   relaunchApp,
 } from '@/test/support/appDriver';
 import { createAssets, createDevice } from '@/test/support/device';
+import { storeChoice } from '@/test/support/launchStores';
 
 function getRowText(title: string) {
   return screen.getByText(title).parent;
@@ -69,6 +70,17 @@ test('under limited access Storage says that it covers selected items only', asy
   await openStorage();
 
   expect(screen.getByText('Showing selected items only')).toBeOnTheScreen();
+});
+
+test('Fastest way counts only the undecided large items', async () => {
+  const assets = createAssets(3, { byteCount: 20e6 });
+  const device = createDevice(assets);
+  await storeChoice(device, assets.slice(1), 'keep');
+  await launchApp(device);
+
+  await openStorage();
+
+  expect(screen.getByText(/^1 large item: (up to )?20 MB$/)).toBeOnTheScreen();
 });
 
 test('free space that cannot be read is not guessed', async () => {
