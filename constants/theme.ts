@@ -131,7 +131,6 @@ export type TextVariant = keyof typeof typography;
 
 export const motion = {
   cardTransitionMs: 240,
-  imageFadeMs: 200,
   skeletonPulseMs: 750,
   pressedScale: 0.96,
   nextCardScale: 0.95,

@@ -38,12 +38,22 @@ export function createDeckStore(
 ): StoreApi<DeckStoreState> {
   let deckItems: MediaItem[] = [];
   let deckDecisions: DecisionReader | null = null;
+  /** The id of the top undo step when the deck was built. */
+  let deckStepId: number | undefined;
 
   const hasCurrentDecisions = () => decisionStore.getState().decisions === deckDecisions;
+  const getLastStep = () => decisionStore.getState().undoStack.at(-1);
+
+  /** True if "Sort this month again" has cleared choices since the deck was built. */
+  function isRestartRequired(): boolean {
+    const step = getLastStep();
+    return step?.id !== deckStepId && step?.entries[0].newChoice === null;
+  }
 
   function buildDeck(pinnedCards: ItemChoice[]): Deck {
     const { decisions } = decisionStore.getState();
     deckDecisions = decisions;
+    deckStepId = getLastStep()?.id;
     const unchangedCards = resolveListedItems(libraryStore.getState().index, pinnedCards).filter(
       ({ item, choice }) => decisions.getChoice(item) === choice,
     );
@@ -60,7 +70,7 @@ export function createDeckStore(
       const { deck } = get();
       if (deck && items === deckItems && hasCurrentDecisions()) return;
       deckItems = items;
-      set({ deck: buildDeck(deck ? getPinnedCards(deck) : []) });
+      set({ deck: buildDeck(deck && !isRestartRequired() ? getPinnedCards(deck) : []) });
     },
 
     openCollection(collection) {

@@ -125,8 +125,8 @@ export function createScanStore({
         const items = await listPhotosNewestFirst(getIndex());
         if (!isCacheLoaded) await restoreCachedResults(items);
         await scanUnreadPhotos(items);
-        if (get().progress.checkedCount === items.length) set({ status: 'complete' });
-        else if (getScanMode() === 'paused') set({ status: 'paused' });
+        if (getScanMode() === 'paused') set({ status: 'paused' });
+        else if (get().progress.checkedCount === items.length) set({ status: 'complete' });
       } catch (error) {
         logError('Scanning for similar photos failed', error);
         set({ status: 'failed' });

@@ -83,7 +83,7 @@ export default function ReviewScreen({
     return (
       <EmptyState
         icon="file-tray-outline"
-        title={formatMessage('review.emptyTitle')}
+        title={formatMessage(hasAsideItems ? 'collections.emptyTitle' : 'review.emptyTitle')}
         message={formatMessage(hasAsideItems ? 'months.noMatchMessage' : 'review.emptyMessage')}
         action={
           hasAsideItems

@@ -24,7 +24,7 @@ export default function ItemToolbar({ item, children }: ItemToolbarProps) {
 
   return (
     <View style={styles.toolbar}>
-      <View style={styles.facts}>
+      <View style={styles.metadata}>
         {byteCount !== null && (
           <Text variant="label" color={palette.white}>
             {formatBytes(byteCount)}
@@ -50,5 +50,5 @@ export default function ItemToolbar({ item, children }: ItemToolbarProps) {
 
 const styles = StyleSheet.create({
   toolbar: { minHeight: layout.minTouchTarget, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  facts: { flex: 1, paddingStart: spacing.xs },
+  metadata: { flex: 1, paddingStart: spacing.xs },
 });

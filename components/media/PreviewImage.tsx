@@ -14,26 +14,26 @@ interface PreviewImageProps {
   isLocalOnly?: boolean;
 }
 
-/** A cropped image. While it is overdue, as for a cloud item when offline, the local thumbnail shows instead. */
+/** A cropped image. Until it loads after a timeout, as for a cloud item when offline, the local thumbnail shows instead. */
 export default function PreviewImage({
   assetId,
   fallbackPixelSize,
   blurRadius,
   isLocalOnly = false,
 }: PreviewImageProps) {
-  const [overdueId, setOverdueId] = useState<string | null>(null);
-  const thumbnail = useLocalThumbnail(assetId, fallbackPixelSize, isLocalOnly || overdueId === assetId);
+  const [timedOutId, setTimedOutId] = useState<string | null>(null);
+  const thumbnail = useLocalThumbnail(assetId, fallbackPixelSize, isLocalOnly || timedOutId === assetId);
 
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   // A passive effect could start the timer after a cached image has already loaded.
   useLayoutEffect(() => {
-    timer.current = setTimeout(() => setOverdueId(assetId), FALLBACK_DELAY_MS);
+    timer.current = setTimeout(() => setTimedOutId(assetId), FALLBACK_DELAY_MS);
     return () => clearTimeout(timer.current);
   }, [assetId]);
 
   function handleLoad(): void {
     clearTimeout(timer.current);
-    setOverdueId(null);
+    setTimedOutId(null);
   }
 
   return (

@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
 import { layout } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
-import { useDecisionStore } from '@/hooks/storeSelectors';
+import { useDecisionStore, useIsLibraryReady } from '@/hooks/storeSelectors';
 import { useTheme } from '@/hooks/useTheme';
 import TabBarItem from './TabBarItem';
 
@@ -19,6 +19,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
   const { colors } = useTheme();
   const { formatMessage } = useLocalization();
   const asideCount = useDecisionStore((decisionState) => decisionState.asideCount);
+  const isReady = useIsLibraryReady();
   const activeRouteName = state.routes[state.index].name;
 
   return (
@@ -31,7 +32,7 @@ export default function TabBar({ state, navigation, insets }: BottomTabBarProps)
             key={routeName}
             icon={routeName === activeRouteName ? icon : `${icon}-outline`}
             label={formatMessage(labelKey)}
-            asideCount={routeName === 'Review' ? asideCount : 0}
+            asideCount={routeName === 'Review' && isReady ? asideCount : 0}
             isActive={routeName === activeRouteName}
             // Empty parameters clear Review's filters, so that it shows as many items as its badge.
             onPress={() => navigation.navigate(routeName, {})}

@@ -3,6 +3,7 @@ import { useLocalization, useStores } from '@/contexts';
 import { useFocusedValue } from '@/hooks/focusedSelectors';
 import { useMarkedAsideSize, useUnresolvedGroups } from '@/hooks/similar/useUnresolvedGroups';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { getPercent } from '@/utils/numbers';
 
 const STATUS_MESSAGE_KEYS = {
   notStarted: 'scan.notStarted',
@@ -28,7 +29,7 @@ function Tile({ detail }: { detail: string }) {
 function ScanningTile() {
   const { formatMessage } = useLocalization();
   const { checkedCount, totalCount } = useFocusedValue(useStores().scanStore, 'progress');
-  const percent = Math.floor((100 * checkedCount) / Math.max(1, totalCount));
+  const percent = getPercent(checkedCount, totalCount);
   return <Tile detail={formatMessage('scan.checkedPercent', { percent })} />;
 }
 

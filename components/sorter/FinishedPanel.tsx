@@ -59,7 +59,7 @@ export default function FinishedPanel({
       <Button
         variant={asideCount > 0 ? 'primary' : 'tonal'}
         label={formatMessage(monthKey ? 'finished.reviewMonth' : 'finished.openReview')}
-        onPress={() => openReview(monthKey)}
+        onPress={() => openReview(monthKey, collection.kind === 'month' ? collection.filter : 'all')}
       />
       <Button
         variant={asideCount > 0 ? 'tonal' : 'primary'}

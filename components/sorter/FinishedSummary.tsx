@@ -7,6 +7,7 @@ import { Icon, Text } from '@/components/ui';
 import { layout, palette, radius, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useFocusedDecisions, useFocusedSizes } from '@/hooks/focusedSelectors';
+import { useIsAccessLimited } from '@/hooks/storeSelectors';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLayoutClass } from '@/hooks/useLayoutClass';
 import type { Choice } from '@/types/decision.types';
@@ -46,6 +47,7 @@ function selectFanItems(items: MediaItem[]): MediaItem[] {
 export default function FinishedSummary({ title, items }: FinishedSummaryProps) {
   const { formatMessage, formatFreeableSize } = useLocalization();
   const { isShort } = useLayoutClass();
+  const isAccessLimited = useIsAccessLimited();
   const decisions = useFocusedDecisions();
   const sizes = useFocusedSizes();
   const itemsByChoice = useMemo(() => groupByKey(items, decisions.getChoice), [items, decisions]);
@@ -61,7 +63,7 @@ export default function FinishedSummary({ title, items }: FinishedSummaryProps) 
           <Thumbnail key={item.id} assetId={item.id} />
         ))}
       >
-        <ChoiceMark choice="keep" size={isShort ? 44 : 60} iconSize={isShort ? 22 : 30} style={styles.seal} />
+        <ChoiceMark choice="keep" size={isShort ? 44 : 60} iconSize={isShort ? 22 : 30} style={styles.completionMark} />
       </PhotoFan>
       <View style={styles.text}>
         <Text role="heading" variant={isShort ? 'heading' : 'title'} color={palette.white} isCentered>
@@ -70,6 +72,11 @@ export default function FinishedSummary({ title, items }: FinishedSummaryProps) 
         <Text variant={isShort ? 'body' : 'bodyLarge'} color={palette.steelLight} isCentered>
           {formatMessage(asideItems.length > 0 ? 'finished.message' : 'finished.nothingAside')}
         </Text>
+        {isAccessLimited && (
+          <Text variant="labelSmall" color={palette.gold} isCentered>
+            {formatMessage('limited.banner')}
+          </Text>
+        )}
       </View>
       <View style={styles.totals}>
         <ChoiceTotal choice="keep" count={keptItems.length} />
@@ -81,7 +88,7 @@ export default function FinishedSummary({ title, items }: FinishedSummaryProps) 
 
 const styles = StyleSheet.create({
   content: { ...layout.contentColumn, flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg },
-  seal: { borderWidth: 4, borderColor: palette.navyDeep, backgroundColor: palette.gold },
+  completionMark: { borderWidth: 4, borderColor: palette.navyDeep, backgroundColor: palette.gold },
   text: { gap: spacing.xs },
   figure: { alignItems: 'center' },
   inlineFigure: { flexDirection: 'row', gap: spacing.sm },

@@ -17,6 +17,14 @@ export function useReviewSelection({ monthKey, mediaFilter }: ReviewFilters) {
   const [deselectedIds, setDeselectedIds] = useState<ReadonlySet<string>>(new Set());
 
   const allSections = useMemo(() => createReviewSections(decisions.getAsideItems()), [decisions]);
+  const [previousSections, setPreviousSections] = useState(allSections);
+  if (allSections !== previousSections) {
+    // An item that left Review starts selected if it is set aside again.
+    const asideIds = allSections.flatMap((section) => getItemIds(section.items));
+    setDeselectedIds(new Set(asideIds.filter((assetId) => deselectedIds.has(assetId))));
+    setPreviousSections(allSections);
+  }
+
   const sections = useMemo(
     () => filterReviewSections(allSections, { monthKey, mediaFilter }),
     [allSections, monthKey, mediaFilter],

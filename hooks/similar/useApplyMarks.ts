@@ -8,7 +8,7 @@ import { countMarks, type MarkedMember } from '@/lib/scan/marks';
 /** Returns a function that records the marks of one group as one undo step, or returns false for a repeated press. */
 export function useApplyMarks(): (members: MarkedMember[]) => boolean {
   const { formatMessage } = useLocalization();
-  const recordBulkDecision = useBulkDecision();
+  const applyBulkDecision = useBulkDecision();
   const lastApplyTime = useRef(-Infinity);
 
   return useCallback(
@@ -17,7 +17,7 @@ export function useApplyMarks(): (members: MarkedMember[]) => boolean {
       lastApplyTime.current = performance.now();
 
       const { keepCount, asideCount } = countMarks(members);
-      recordBulkDecision(
+      applyBulkDecision(
         members.map(({ item, mark }) => ({ item, choice: mark })),
         getItemMonthCollection(members[0].item),
         asideCount === 0
@@ -26,6 +26,6 @@ export function useApplyMarks(): (members: MarkedMember[]) => boolean {
       );
       return true;
     },
-    [formatMessage, recordBulkDecision],
+    [formatMessage, applyBulkDecision],
   );
 }

@@ -31,9 +31,10 @@ export function useSorter(initialCollection: Collection) {
     return () => clearTimeout(timer);
   }, [isSettled, topId, settleTopCard]);
 
+  const unfinishedMonthKey = collection.kind === 'month' && topItem ? collection.monthKey : null;
   useEffect(() => {
-    if (collection.kind === 'month') updatePreferences({ lastMonthKey: collection.monthKey });
-  }, [collection, updatePreferences]);
+    if (unfinishedMonthKey) updatePreferences({ lastMonthKey: unfinishedMonthKey });
+  }, [unfinishedMonthKey, updatePreferences]);
 
   const decideItem = useCallback(
     (item: MediaItem, choice: Choice) => {

@@ -1,5 +1,6 @@
 import type { Month } from '@/lib/library/libraryIndex';
 import type { SortingProgress } from '@/types/decision.types';
+import { getPercent } from '@/utils/numbers';
 
 export function getDecidedCount({ keepCount, asideCount }: SortingProgress): number {
   return keepCount + asideCount;
@@ -9,9 +10,8 @@ export function getUndecidedCount(progress: SortingProgress): number {
   return progress.totalCount - getDecidedCount(progress);
 }
 
-/** Rounds down, so that only a finished month shows 100. */
 export function getDecidedPercent(progress: SortingProgress): number {
-  return progress.totalCount === 0 ? 0 : Math.floor((100 * getDecidedCount(progress)) / progress.totalCount);
+  return getPercent(getDecidedCount(progress), progress.totalCount);
 }
 
 /** Returns the first month after `monthKey` that has undecided items, wrapping to the start of `months`. */

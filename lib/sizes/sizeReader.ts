@@ -18,12 +18,12 @@ export interface SizeReader {
   getLargeItems(months: Month[]): SizedItem[];
 }
 
-interface MonthSummary {
+interface MonthSizeSummary {
   totals: Record<MediaFilter, SizeTotal>;
   largeItems: SizedItem[];
 }
 
-function summarizeMonth(month: Month, getByteCount: SizeReader['getByteCount']): MonthSummary {
+function summarizeMonth(month: Month, getByteCount: SizeReader['getByteCount']): MonthSizeSummary {
   const totals = { photo: createSizeTotal(), video: createSizeTotal() };
   const largeItems: SizedItem[] = [];
   for (const item of month.items) {
@@ -39,7 +39,7 @@ function summarizeMonth(month: Month, getByteCount: SizeReader['getByteCount']):
  * item never changes, so the readers share the summaries of months without an unknown size.
  */
 export function createSizeReaderFactory(getByteCount: SizeReader['getByteCount']): () => SizeReader {
-  const completeSummaries = new WeakMap<Month, MonthSummary>();
+  const completeSummaries = new WeakMap<Month, MonthSizeSummary>();
 
   return () => {
     const getSummary = memoizeByReference((month: Month) => {

@@ -115,6 +115,19 @@ test('Sort this month again clears that month only, as one undo step', async () 
   expect(Object.values(getStoredChoices(device))).toEqual(['keep', 'keep', 'keep']);
 });
 
+test('after Sort this month again the Sorter starts at the oldest item', async () => {
+  const assets = createAssets(4);
+  const device = createDevice(assets);
+  await storeChoice(device, assets.slice(0, 2), 'keep');
+  await openGrid(device);
+  await pressButton('Sort this month again');
+  await pressElement(screen.getByRole('menuitem'));
+
+  await pressButton('Back');
+
+  expect(getTopCardId()).toBe(assets[0].id);
+});
+
 describe('a grid of 10,000 items', () => {
   test('mounts only the visible cells', async () => {
     await openGrid(createDevice(createAssets(10_000)));

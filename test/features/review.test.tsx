@@ -54,6 +54,18 @@ test('a deselected item stays deselected when the chips change', async () => {
   expect(getCell(photo.id)).not.toBeChecked();
 });
 
+test('a deselected item that leaves Review is selected when it comes back', async () => {
+  const [asset] = createAssets(1);
+  await launchInReview([asset]);
+  await pressElement(getCell(asset.id));
+  await pressButton('Preview');
+  await pressButton('Return to kept');
+
+  await pressButton('Undo');
+
+  expect(getCell(asset.id)).toBeChecked();
+});
+
 test('the Review tab opens without the filters of an earlier visit', async () => {
   await launchInReview([...createAssets(1), ...createAssets(1, { mediaType: 'video' })]);
   await pressButton('Videos');

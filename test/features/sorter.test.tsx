@@ -10,6 +10,7 @@ import {
   openMonth,
   openTab,
   pressButton,
+  pressElement,
   relaunchApp,
   swipeTopCard,
 } from '@/test/support/appDriver';
@@ -138,6 +139,32 @@ describe('a finished month', () => {
     await pressButton('Next month');
 
     expect(screen.getByRole('heading', { name: 'July 2025' })).toBeOnTheScreen();
+  });
+
+  test('opens Review under the type filter that it was sorted with', async () => {
+    const [video] = createAssets(1, { mediaType: 'video' });
+    const assets = [video, ...createAssets(1)];
+    const device = createDevice(assets);
+    await storeChoice(device, assets, 'aside');
+    await launchApp(device);
+    await pressElement(screen.getByRole('radio', { name: 'Videos' }));
+    await openMonth();
+
+    await pressButton('Review this month');
+
+    expect(getVisibleCellIds()).toEqual([video.id]);
+  });
+
+  test('says under limited access that it covers selected items only', async () => {
+    const assets = createAssets(2);
+    const device = createDevice(assets, 'limited');
+    device.library.setSelection([assets[0].id]);
+    await launchApp(device);
+    await openMonth();
+
+    await swipeTopCard('right');
+
+    expect(screen.getByText('Showing selected items only')).toBeOnTheScreen();
   });
 
   test('says so when no month is left', async () => {

@@ -20,6 +20,7 @@ import {
   createPhotoDevice,
   createRetakes,
   getReadAssetIds,
+  launchAndStartScan,
   openSimilarShots,
   relaunchInSimilarShots,
   scanPhotos,
@@ -211,4 +212,15 @@ describe('after a complete scan', () => {
 
     expect(getVisibleCellIds()).toEqual(getItemIds(retakes));
   });
+});
+
+test('a pause during the last batch still shows as paused', async () => {
+  const device = createPhotoDevice(createRetakes());
+  const lastBatch = device.mediaContent.calls.readPixelBuffers.hold();
+  await launchAndStartScan(device);
+  await pressButton('Pause scan');
+
+  await changeDevice(lastBatch.release);
+
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
 });
