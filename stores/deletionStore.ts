@@ -45,9 +45,9 @@ interface Dependencies {
   sizeStore: SizeStore;
 }
 
-function reportFailedCheck(error: unknown): DeletionResult {
-  logError('Checking the library for a deletion failed', error);
-  return { status: 'unverified', removedCount: 0, failedItems: [] };
+function reportFailedCheck(status: 'aborted' | 'unverified', error: unknown): DeletionResult {
+  logError(`Checking the library failed, so the deletion is ${status}`, error);
+  return { status, removedCount: 0, failedItems: [] };
 }
 
 export function createDeletionStore(dependencies: Dependencies): DeletionStore {
@@ -93,7 +93,7 @@ export function createDeletionStore(dependencies: Dependencies): DeletionStore {
       return new Set(removedIds);
     }
 
-    /** Rejects if the library cannot be checked. */
+    /** Rejects if the library cannot be checked before the prompt. */
     async function trashBatch(items: MediaItem[]): Promise<DeletionResult> {
       const record = await createPendingRecord(items);
       const recordId = createUniqueId();
@@ -114,12 +114,16 @@ export function createDeletionStore(dependencies: Dependencies): DeletionStore {
         .catch((error) => logError(`Trashing ${assets.length} assets failed`, error));
       if (promptResult === 'cancelled') return discardRecord('cancelled');
 
-      const removedIds = await completeRecord(recordId, { ...record, assets });
-      const failedItems = items.filter((item) => promptedIds.has(item.id) && !removedIds.has(item.id));
-      return { status: failedItems.length > 0 ? 'failed' : 'confirmed', removedCount: removedIds.size, failedItems };
+      try {
+        const removedIds = await completeRecord(recordId, { ...record, assets });
+        const failedItems = items.filter((item) => promptedIds.has(item.id) && !removedIds.has(item.id));
+        return { status: failedItems.length > 0 ? 'failed' : 'confirmed', removedCount: removedIds.size, failedItems };
+      } catch (error) {
+        return reportFailedCheck('unverified', error);
+      }
     }
 
-    const deleteBatch = (items: MediaItem[]) => trashBatch(items).catch(reportFailedCheck);
+    const deleteBatch = (items: MediaItem[]) => trashBatch(items).catch((error) => reportFailedCheck('aborted', error));
 
     return {
       records: [],
@@ -140,7 +144,7 @@ export function createDeletionStore(dependencies: Dependencies): DeletionStore {
             deleteAll(await omitReassignedItems(services, items), deleteBatch),
           );
         } catch (error) {
-          return reportFailedCheck(error);
+          return reportFailedCheck('aborted', error);
         } finally {
           set({ isDeleting: false });
         }

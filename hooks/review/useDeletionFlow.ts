@@ -27,6 +27,7 @@ export function useDeletionFlow() {
     if (removedCount > 0) {
       return { message: formatMessage(`deletion.success.${platform}`, { count: removedCount }), tone: 'success' };
     }
+    if (status === 'aborted') return { message: formatMessage('common.actionFailed'), tone: 'error' };
     return status === 'confirmed' ? { message: formatMessage('deletion.alreadyGone'), tone: 'info' } : null;
   }
 

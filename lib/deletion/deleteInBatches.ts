@@ -2,8 +2,11 @@ import { DELETION_BATCH_SIZE } from '@/constants/limits';
 import type { MediaItem } from '@/types/media.types';
 import { splitIntoBatches } from '@/utils/arrays';
 
-/** `unverified`: the library could not be checked, before or after the prompt. After it, the record stays pending. */
-export type DeletionStatus = 'confirmed' | 'cancelled' | 'failed' | 'unverified';
+/**
+ * `aborted`: the library could not be checked before the prompt, so none was shown.
+ * `unverified`: it could not be checked after the prompt, so the batch's record stays pending.
+ */
+export type DeletionStatus = 'confirmed' | 'cancelled' | 'failed' | 'aborted' | 'unverified';
 
 export interface DeletionResult {
   status: DeletionStatus;
@@ -50,7 +53,7 @@ export async function deleteInSmallerBatches(items: MediaItem[], deleteBatch: De
   for (let batch = batches.shift(); batch; batch = batches.shift()) {
     const result = await deleteBatch(batch);
     removedCount += result.removedCount;
-    if (result.status === 'cancelled' || result.status === 'unverified') return { ...result, removedCount };
+    if (result.status !== 'confirmed' && result.status !== 'failed') return { ...result, removedCount };
     if (batch.length === 1) failedItems.push(...result.failedItems);
     else batches.unshift(...splitInHalves(result.failedItems));
   }

@@ -100,3 +100,13 @@ test('a deletion that cannot be verified says so and keeps the decisions', async
   expect(screen.getByText(/^Couldn't confirm what was deleted/)).toBeOnTheScreen();
   expect(Object.values(getStoredChoices(device))).toEqual(['aside', 'aside']);
 });
+
+test('a failed check before the prompt shows an error and no prompt', async () => {
+  const device = await launchInReview(createAssets(2));
+  device.mediaLibrary.calls.getExistingAssetIds.failOnce();
+
+  await pressButton('Delete 2 items');
+
+  expect(screen.getByText("That didn't work. Please try again.")).toBeOnTheScreen();
+  expect(device.mediaLibrary.deletePrompt.requests).toEqual([]);
+});

@@ -74,7 +74,7 @@ export class DeletionDriver {
     const result = await deletionStore.getState().deleteItems(items, batching);
     assert.ok(result, 'deleteItems was refused although no deletion was running');
     assert.ok(result.removedCount <= this.trashedAssets.length, `removedCount ${result.removedCount} is too high`);
-    if (result.status === 'unverified') return result;
+    if (result.status === 'aborted' || result.status === 'unverified') return result;
 
     // An asset that is restored before its batch is verified counts as failed, and a retry can trash it again.
     const removedAssets = [...new Set(this.trashedAssets)].filter((asset) => !library.assets.has(asset.id));

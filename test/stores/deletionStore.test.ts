@@ -130,7 +130,7 @@ describe('the result', () => {
 
     const result = await deleteAsideItems(stores, 'smaller');
 
-    expect(result).toEqual({ status: 'unverified', removedCount: 0, failedItems: [] });
+    expect(result).toEqual({ status: 'aborted', removedCount: 0, failedItems: [] });
     expect(stores.deletionStore.getState().isDeleting).toBe(false);
   });
 

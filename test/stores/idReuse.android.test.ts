@@ -24,7 +24,7 @@ test('a deletion shows no prompt if the fingerprints cannot be checked', async (
   const { device, stores } = await launchWithAsideAssets(createAssets(1));
   device.mediaLibrary.calls.listAssets.failOnce();
 
-  expect(await deleteAsideItems(stores)).toMatchObject({ status: 'unverified' });
+  expect(await deleteAsideItems(stores)).toMatchObject({ status: 'aborted' });
   expect(device.mediaLibrary.calls.trashAssets.count).toBe(0);
 });
 

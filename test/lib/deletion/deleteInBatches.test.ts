@@ -39,7 +39,7 @@ describe('deleteInBatches', () => {
     expect(batchSizes).toEqual([500, 500, 201]);
   });
 
-  test.each(['cancelled', 'unverified'] as const)('stops at a batch that is %s', async (status) => {
+  test.each(['cancelled', 'aborted', 'unverified'] as const)('stops at a batch that is %s', async (status) => {
     const { deleteBatch, batchSizes } = new FakeBatchDeleter((_, index) => (index === 1 ? status : 'confirmed'));
 
     expect(await deleteInBatches(items, deleteBatch)).toEqual({ status, removedCount: 500, failedItems: [] });
@@ -78,7 +78,7 @@ describe('deleteInSmallerBatches', () => {
     expect(batchSizes).toEqual([8, 4, 2, 1, 1, 2, 4, 8]);
   });
 
-  test.each(['cancelled', 'unverified'] as const)('stops at a batch that is %s', async (status) => {
+  test.each(['cancelled', 'aborted', 'unverified'] as const)('stops at a batch that is %s', async (status) => {
     const { deleteBatch, batchSizes } = new FakeBatchDeleter((_, index) => (index === 1 ? status : 'confirmed'));
 
     expect(await deleteInSmallerBatches(items, deleteBatch)).toMatchObject({ status, removedCount: 250 });
