@@ -53,6 +53,31 @@ export const FAILURE_FLOWS: Flows = {
     await session.saveScreenshot('loading-review');
   },
 
+  async recovery(session, app) {
+    await session.launchApp();
+    await session.waitForMessage('collections.largest');
+    await app.page.evaluate(() => fakeServices.keyValue.setValues([['decisions.0', 'corrupt']]));
+    await session.launchApp();
+    await session.waitForMessage('errors.corruptData');
+    await session.saveScreenshot('months-corrupt-data');
+
+    await openReviewWithItems(session, 1);
+    await session.tapControl('filters.video');
+    await app.page.getByTestId('toast').waitFor({ state: 'hidden' });
+    await session.saveScreenshot('review-no-match');
+
+    await app.page.evaluate(() => {
+      fakeServices.mediaContent.getImageSource = () => {
+        throw new Error('Simulated render error');
+      };
+      // Expo would cover the screen with its own overlay for an error that React logs.
+      console.error = () => {};
+    });
+    await session.tapControl('months.showAll');
+    await session.waitForMessage('errors.crashTitle');
+    await session.saveScreenshot('render-error');
+  },
+
   async deletion(session, app) {
     await session.launchApp('access=full&scenario=disk-full');
     await app.openLastMonth();

@@ -1,3 +1,4 @@
+import { expect } from '@/e2e/support/fixtures';
 import type { Flows, ScreenshotSession } from './ScreenshotSession';
 
 /** Sets aside the first `itemCount` items of last month and opens Review. */
@@ -122,6 +123,16 @@ export const MAIN_FLOWS: Flows = {
       .filter({ has: session.getControl('similar.apply', { keepCount: 1, asideCount: 2 }) });
     await retakeGroups.first().locator(session.getControl('compare.title')).tap();
     await session.saveScreenshot('similar-compare');
+
+    await session.tapControl('common.close');
+    await app.page.evaluate(() => fakeServices.library.removeAssets([...fakeServices.library.assets.keys()].slice(45)));
+    await session.tapControl('scan.resume');
+    await expect(async () => {
+      const keepAllButton = session.getControl('similar.keepAll');
+      if (await keepAllButton.isVisible()) await keepAllButton.tap({ timeout: 2000 });
+      await expect(session.getText('similar.resolvedTitle')).toBeVisible({ timeout: 2000 });
+    }).toPass({ timeout: 90_000 });
+    await session.saveScreenshot('similar-resolved');
 
     await session.launchApp('access=full&scenario=large&count=1');
     await session.tapControl('collections.similar');
