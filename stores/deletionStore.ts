@@ -131,6 +131,8 @@ export function createDeletionStore(dependencies: Dependencies): DeletionStore {
 
       async loadRecords() {
         await recordMap.loadEntries();
+        // A kill can interrupt `reconcilePendingRecords` between completing a record and deduplicating it.
+        recordMap.setEntries(getDeduplicationChanges(recordMap.entries));
         publishRecords();
       },
 
@@ -156,7 +158,7 @@ export function createDeletionStore(dependencies: Dependencies): DeletionStore {
         for (const [recordId, record] of pendingEntries) {
           await completeRecord(recordId, record).catch((error) => logError(`Record ${recordId} stays pending`, error));
         }
-        updateRecords(getDeduplicationChanges(recordMap.entries));
+        if (pendingEntries.length > 0) updateRecords(getDeduplicationChanges(recordMap.entries));
       },
 
       refreshRecords() {
