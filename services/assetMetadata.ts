@@ -23,6 +23,11 @@ export function createFingerprint(fileName: string | null, dateTakenMs: number |
   return [dateTakenMs ?? 0, fileName ?? ''].join(':');
 }
 
+/** Returns null for a `durationMs` of 0, which means that the asset has no known duration. */
+export function convertDurationToSeconds(durationMs: number | null): number | null {
+  return durationMs ? durationMs / SECOND_MS : null;
+}
+
 export function convertIosRow(row: AssetRow): AssetMetadata {
   const subtypes = row.mediaSubtypes ?? [];
   return {
@@ -34,7 +39,7 @@ export function convertIosRow(row: AssetRow): AssetMetadata {
     isFavorite: row.isFavorite,
     creationTime: row.creationTime,
     modificationTime: row.modificationTime,
-    durationSec: row.duration ? row.duration / SECOND_MS : null,
+    durationSec: convertDurationToSeconds(row.duration),
     width: row.width ?? 0,
     height: row.height ?? 0,
   };
@@ -52,7 +57,7 @@ export function convertAndroidRow(row: AssetRow, isInScreenCaptureDirectory: boo
     // Downloads and messenger images often have no capture date.
     creationTime: creationTime === null || creationTime === MISSING_DATE_TAKEN ? modificationTime : creationTime,
     modificationTime,
-    durationSec: row.duration ? row.duration / SECOND_MS : null,
+    durationSec: convertDurationToSeconds(row.duration),
     width: width !== null && width > 0 ? width : 0,
     height: height !== null && height > 0 ? height : 0,
   };

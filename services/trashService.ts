@@ -3,7 +3,7 @@ import { MediaLibraryExtensions, type TrashedAssetRow } from '@/modules/media-li
 import type { TrashedAsset } from '@/types/media.types';
 import type { TrashService } from '@/types/services.types';
 import { assertLibraryAccess } from './accessService';
-import { createFingerprint } from './assetMetadata';
+import { convertDurationToSeconds, createFingerprint } from './assetMetadata';
 
 /** Android renames a trashed file to ".trashed-<expiry time>-<name>". A fingerprint uses the original name. */
 const TRASHED_NAME_PREFIX = /^\.trashed-\d+-/;
@@ -14,7 +14,7 @@ function convertTrashedRow(row: TrashedAssetRow): TrashedAsset {
     id: row.id,
     fingerprint: createFingerprint(fileName, row.dateTakenMs),
     mediaType: row.isVideo ? 'video' : 'photo',
-    durationSec: row.durationMs ? row.durationMs / SECOND_MS : null,
+    durationSec: convertDurationToSeconds(row.durationMs),
     byteCount: row.byteCount || null,
     expiresAt: row.dateExpiresSec ? row.dateExpiresSec * SECOND_MS : null,
   };
