@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { COMPACT_FONT_SCALE, Dialog, Icon, ScalePressable, Text } from '@/components/ui';
+import { Dialog, Icon, ScalePressable, Text } from '@/components/ui';
 import { layout, palette, spacing } from '@/constants/theme';
 import { useLocalization } from '@/contexts';
 import { useScanStore } from '@/hooks/storeSelectors';
@@ -17,7 +17,7 @@ export default function SkippedNote() {
     <>
       <ScalePressable aria-label={label} onPress={() => setIsDialogOpen(true)} style={styles.note}>
         <Icon name="information-circle-outline" size={16} color={palette.steelPale} />
-        <Text variant="caption" color={palette.steelPale} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text variant="caption" color={palette.steelPale}>
           {label}
         </Text>
       </ScalePressable>
